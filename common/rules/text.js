@@ -1,0 +1,15 @@
+/** Lowercases `text`, removes accents and apostrophes, and reduces other punctuation to spaces. */
+export function normalizeText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘ʻʼ`]/g, '')
+    .replace(/&/g, ' and ')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+/** Counts code points, so that an emoji counts as one character rather than two UTF-16 units. */
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
