@@ -1,0 +1,123 @@
+import { z } from 'zod';
+
+import { PROGRAM_CODES } from '../../common/rules/programs.js';
+
+export const DATASET_SCHEMA_VERSION = 1;
+export const MUSEUM_CATEGORIES = [
+  'art',
+  'science',
+  'history',
+  'children',
+  'garden',
+  'maritime',
+  'other',
+];
+export const LOCATION_PRECISIONS = ['building', 'city'];
+
+// z.url() needs the URL class, which is a slow polyfill on Hermes and absent from JavaScriptCore.
+const HTTP_URL_PATTERN = /^https?:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i;
+const LEAP_YEAR = 2024;
+
+// Constructing a formatter is slow, and a dataset has only a few dozen distinct zones.
+const validTimeZones = new Set();
+
+function isValidTimeZone(timeZone) {
+  if (validTimeZones.has(timeZone)) return true;
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+  } catch {
+    return false;
+  }
+  validTimeZones.add(timeZone);
+  return true;
+}
+
+function convertExclusionRadius(museum) {
+  if (museum.exclusionRadiusKm === undefined) return museum;
+  const { exclusionRadiusKm: radiusKm, ...otherFields } = museum;
+  const radiusExclusions = museum.programs.map((program) => ({
+    program,
+    radiusKm,
+    origins: ['homeMuseum'],
+  }));
+  return { ...otherFields, exclusions: [...museum.exclusions, ...radiusExclusions] };
+}
+
+function checkUniqueIds(museums, context) {
+  const seenIds = new Set();
+  museums.forEach(({ id }, index) => {
+    if (seenIds.has(id)) {
+      context.addIssue({ code: 'custom', path: [index, 'id'], message: `Duplicate id "${id}"` });
+    }
+    seenIds.add(id);
+  });
+}
+
+const textSchema = z.string().min(1);
+const dateSchema = z.iso.date();
+const timeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+const programSchema = z.enum(PROGRAM_CODES);
+const httpUrlSchema = z.string().regex(HTTP_URL_PATTERN, 'Expected an http or https URL');
+const monthDaySchema = z
+  .string()
+  .refine((value) => z.regexes.date.test(`${LEAP_YEAR}-${value}`), 'Expected a valid MM-DD date');
+
+const hoursWindowSchema = z
+  .object({
+    weekday: z.int().min(0).max(6),
+    open: timeSchema,
+    close: timeSchema,
+    season: z.object({ start: monthDaySchema, end: monthDaySchema }).optional(),
+  })
+  .refine(({ open, close }) => open !== close, 'Expected open and close to differ');
+
+const benefitSchema = z.object({
+  program: programSchema,
+  text: textSchema,
+  isUnconfirmed: z.boolean().optional(),
+});
+
+const exclusionSchema = z.object({
+  program: programSchema,
+  radiusKm: z.number().nonnegative(),
+  origins: z.array(z.enum(['homeMuseum', 'residence'])).min(1),
+  isDiscretionary: z.boolean().optional(),
+});
+
+/** Validates one museum. `exclusionRadiusKm` becomes one `homeMuseum` exclusion per program. */
+export const museumSchema = z
+  .object({
+    id: textSchema,
+    name: textSchema,
+    otherNames: z.array(textSchema).optional(),
+    address: z.string().default(''),
+    city: textSchema,
+    region: z.string().default(''),
+    country: z.string().default(''),
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+    locationPrecision: z.enum(LOCATION_PRECISIONS).default('building'),
+    timeZone: z.string().refine(isValidTimeZone, 'Expected an IANA time zone'),
+    category: z.enum(MUSEUM_CATEGORIES).default('other'),
+    phone: textSchema.optional(),
+    website: httpUrlSchema.optional(),
+    description: z.string().optional(),
+    programs: z.array(programSchema),
+    benefits: z.array(benefitSchema).default([]),
+    exclusions: z.array(exclusionSchema).default([]),
+    exclusionRadiusKm: exclusionSchema.shape.radiusKm.optional(),
+    requiresProofOfResidence: z.boolean().optional(),
+    hours: z.array(hoursWindowSchema).default([]),
+    appointmentOnly: z.array(z.object({ weekday: hoursWindowSchema.shape.weekday })).default([]),
+    closures: z.array(z.object({ date: dateSchema, note: z.string().optional() })).default([]),
+    hoursSourceUrl: httpUrlSchema.optional(),
+    hoursUpdatedAt: dateSchema.optional(),
+    updatedAt: dateSchema,
+  })
+  .transform(convertExclusionRadius);
+
+export const datasetSchema = z.object({
+  schemaVersion: z.literal(DATASET_SCHEMA_VERSION),
+  dataVersion: z.iso.datetime(),
+  museums: z.array(museumSchema).min(1).superRefine(checkUniqueIds),
+});
