@@ -84,36 +84,42 @@ const exclusionSchema = z.object({
   isDiscretionary: z.boolean().optional(),
 });
 
+const museumFieldsSchema = z.object({
+  id: textSchema,
+  name: textSchema,
+  otherNames: z.array(textSchema).optional(),
+  address: z.string().default(''),
+  city: textSchema,
+  region: z.string().default(''),
+  country: z.string().default(''),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  locationPrecision: z.enum(LOCATION_PRECISIONS).default('building'),
+  timeZone: z.string().refine(isValidTimeZone, 'Expected an IANA time zone'),
+  category: z.enum(MUSEUM_CATEGORIES).default('other'),
+  phone: textSchema.optional(),
+  website: httpUrlSchema.optional(),
+  description: z.string().optional(),
+  programs: z.array(programSchema),
+  benefits: z.array(benefitSchema).default([]),
+  exclusions: z.array(exclusionSchema).default([]),
+  exclusionRadiusKm: exclusionSchema.shape.radiusKm.optional(),
+  requiresProofOfResidence: z.boolean().optional(),
+  hours: z.array(hoursWindowSchema).default([]),
+  appointmentOnly: z.array(z.object({ weekday: hoursWindowSchema.shape.weekday })).default([]),
+  closures: z.array(z.object({ date: dateSchema, note: z.string().optional() })).default([]),
+  hoursSourceUrl: httpUrlSchema.optional(),
+  hoursUpdatedAt: dateSchema.optional(),
+  updatedAt: dateSchema,
+});
+
 /** Validates one museum. `exclusionRadiusKm` becomes one `homeMuseum` exclusion per program. */
-export const museumSchema = z
-  .object({
-    id: textSchema,
-    name: textSchema,
-    otherNames: z.array(textSchema).optional(),
-    address: z.string().default(''),
-    city: textSchema,
-    region: z.string().default(''),
-    country: z.string().default(''),
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
-    locationPrecision: z.enum(LOCATION_PRECISIONS).default('building'),
-    timeZone: z.string().refine(isValidTimeZone, 'Expected an IANA time zone'),
-    category: z.enum(MUSEUM_CATEGORIES).default('other'),
-    phone: textSchema.optional(),
-    website: httpUrlSchema.optional(),
-    description: z.string().optional(),
-    programs: z.array(programSchema),
-    benefits: z.array(benefitSchema).default([]),
-    exclusions: z.array(exclusionSchema).default([]),
-    exclusionRadiusKm: exclusionSchema.shape.radiusKm.optional(),
-    requiresProofOfResidence: z.boolean().optional(),
-    hours: z.array(hoursWindowSchema).default([]),
-    appointmentOnly: z.array(z.object({ weekday: hoursWindowSchema.shape.weekday })).default([]),
-    closures: z.array(z.object({ date: dateSchema, note: z.string().optional() })).default([]),
-    hoursSourceUrl: httpUrlSchema.optional(),
-    hoursUpdatedAt: dateSchema.optional(),
-    updatedAt: dateSchema,
-  })
+export const museumSchema = museumFieldsSchema.transform(convertExclusionRadius);
+
+/** Validates a museum given to the build, which derives `timeZone` and a missing `category`. */
+export const museumInputSchema = museumFieldsSchema
+  .omit({ timeZone: true })
+  .extend({ category: z.enum(MUSEUM_CATEGORIES).optional() })
   .transform(convertExclusionRadius);
 
 export const datasetSchema = z.object({

@@ -1,0 +1,132 @@
+import {
+  appliesToProgram,
+  COLUMN_PARSERS,
+  findColumnConflicts,
+  getCountry,
+  getRequiredColumns,
+  LIST_COLUMNS,
+} from './columns.js';
+import { CellError, InputError } from './errors.js';
+import { formatStreetAddress } from './formatStreetAddress.js';
+import { parseCsvTable } from './parseCsvTable.js';
+
+// Omitting one of these cannot produce a wrong coverage result or open status.
+const OMISSIBLE_ROSTER_COLUMNS = ['id', 'phone', 'website', 'category'];
+const BLANK_MARKER_PATTERN = /^(?:n\/a|[-–—])$/i;
+
+function normalizeCell(cell, column) {
+  const text = cell
+    .normalize('NFC')
+    .replace(/[\u200b\ufeff]/g, '')
+    .trim()
+    .replaceAll('\n', LIST_COLUMNS.includes(column) ? ';' : ' ')
+    .replace(/\s+/g, ' ');
+  return BLANK_MARKER_PATTERN.test(text) ? '' : text;
+}
+
+function parseCells(cellTexts, isCatalog) {
+  const values = {};
+  const faults = [];
+  for (const [column, parseCell] of Object.entries(COLUMN_PARSERS)) {
+    try {
+      if (cellTexts[column]) values[column] = parseCell(cellTexts[column], values);
+    } catch (error) {
+      if (!(error instanceof CellError)) throw error;
+      faults.push({ column, message: error.message });
+    }
+  }
+  const blankFaults = getRequiredColumns(values, isCatalog)
+    .filter((column) => !cellTexts[column])
+    .map((column) => ({ column, message: 'The cell is required. Enter a value.' }));
+  return { values, faults: [...faults, ...blankFaults, ...findColumnConflicts(values)] };
+}
+
+// A term is undefined when the file lacks its column, so that merging keeps the known value.
+function createListing(program, values, columns) {
+  const getTerm = (column, blankValue) =>
+    columns.includes(column) && appliesToProgram(column, program)
+      ? (values[column] ?? blankValue)
+      : undefined;
+  return {
+    program,
+    radiusMi: getTerm(`${program.toLowerCase()}_radius_mi`, 0),
+    isDiscretionary: getTerm('narm_discretionary', false),
+    requiresProofOfResidence: getTerm('requires_proof_of_residence', false),
+    isUnconfirmed: values.unconfirmed_programs?.includes(program) ?? false,
+  };
+}
+
+function createRecord({ values, columns, location, isCatalog }) {
+  return {
+    location,
+    isPermanentlyClosed: values.permanently_closed ?? false,
+    listings: (values.programs ?? []).map((program) => createListing(program, values, columns)),
+    id: values.id,
+    name: values.name,
+    otherNames: values.other_names,
+    address: isCatalog ? values.address : formatStreetAddress(values.address ?? '', values.city),
+    city: values.city,
+    region: values.region ?? '',
+    country: getCountry(values),
+    lat: values.lat,
+    lon: values.lon,
+    locationPrecision: values.location_precision ?? 'city',
+    category: values.category,
+    phone: values.phone,
+    website: values.website,
+    description: values.description,
+    hours: values.hours,
+    appointmentOnly: values.appointment_only,
+    closures: values.closures,
+    hoursSourceUrl: values.hours_source_url,
+    hoursUpdatedAt: values.hours_updated_at,
+    updatedAt: values.updated_at,
+  };
+}
+
+function parseRow({ lineNumber, cells }, { columns, filePath, headerLocation, isCatalog }) {
+  const location = `${filePath}, line ${lineNumber}`;
+  if (cells.slice(columns.length).some((cell) => cell.trim() !== '')) {
+    const counts = `the row has ${cells.length} cells and the header has ${columns.length}`;
+    return { problems: [`${location}: ${counts}. Quote cells that contain the delimiter.`] };
+  }
+  const cellTexts = Object.fromEntries(
+    columns.map((column, index) => [column, normalizeCell(cells[index] ?? '', column)]),
+  );
+  const { values, faults } = parseCells(cellTexts, isCatalog);
+  const isOmissible = ({ column }) => !isCatalog && OMISSIBLE_ROSTER_COLUMNS.includes(column);
+  const formatFault = ({ column, message }) =>
+    columns.includes(column)
+      ? `${location}, column ${column}, value "${cellTexts[column]}": ${message}`
+      : `${headerLocation}: the header lacks the column ${column}. Add it.`;
+  return {
+    record: createRecord({ values, columns, location, isCatalog }),
+    problems: faults.filter((fault) => !isOmissible(fault)).map(formatFault),
+    warnings: faults.filter(isOmissible).map((fault) => `${formatFault(fault)} Value omitted.`),
+  };
+}
+
+/**
+ * Converts a catalog or roster CSV to `{ records, warnings }`, or throws an InputError that lists
+ * every fault. A record has a museum's descriptive fields, plus `listings` (one per program),
+ * `isPermanentlyClosed` and `location` (its file and line).
+ */
+export function parseCsvRecords(text, { filePath, isCatalog }) {
+  const { columns, headerLineNumber, rows } = parseCsvTable(text, filePath);
+  const headerLocation = `${filePath}, line ${headerLineNumber}`;
+  const repeatedColumn = Object.keys(COLUMN_PARSERS).find(
+    (column) => columns.indexOf(column) !== columns.lastIndexOf(column),
+  );
+  if (repeatedColumn) {
+    throw new InputError([`${headerLocation}: column ${repeatedColumn} repeats. Remove one.`]);
+  }
+  const results = rows.map((row) =>
+    parseRow(row, { columns, filePath, headerLocation, isCatalog }),
+  );
+  const problems = new Set(results.flatMap((result) => result.problems));
+  if (problems.size > 0) throw new InputError([...problems]);
+  return {
+    records: results.map(({ record }) => record),
+    warnings: results.flatMap(({ warnings }) => warnings),
+  };
+}
