@@ -1,0 +1,29 @@
+import { ROUTE_STROKES } from '../../map/routeStrokes.js';
+
+const SVG_STYLE = { position: 'absolute', pointerEvents: 'none' };
+
+/** pigeon-maps injects `latLngToPixel` and `mapState` into its direct children. */
+export function RouteOverlay({ route, latLngToPixel, mapState }) {
+  const points = route.map(([lon, lat]) => latLngToPixel([lat, lon])).join(' ');
+  return (
+    <svg
+      width={mapState.width}
+      height={mapState.height}
+      style={SVG_STYLE}
+      data-testid="route-line"
+      aria-hidden
+    >
+      {ROUTE_STROKES.map(({ color, width }) => (
+        <polyline
+          key={color}
+          points={points}
+          fill="none"
+          stroke={color}
+          strokeWidth={width}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+    </svg>
+  );
+}
