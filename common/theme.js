@@ -81,8 +81,25 @@ export const spacing = { xs: 4, sm: 8, md: 12, card: 14, gutter: 16, lg: 24, xl:
 
 export const radii = { sheet: 20, card: 16, control: 12, badge: 8, pill: 999 };
 
-export const sizes = { touchTarget: 44, button: 50, categoryTile: 44, cardAspectRatio: 1.586 };
+export const sizes = {
+  tabBar: 56,
+  touchTarget: 44,
+  button: 50,
+  categoryTile: 44,
+  cardAspectRatio: 1.586,
+};
 
 export const opacities = { pressed: 0.65, disabled: 0.45 };
 
 export const shadows = { floating: '0 4px 16px rgba(0, 0, 0, 0.45)' };
+
+export const surfaces = {
+  card: {
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  sheet: { borderRadius: radii.sheet, backgroundColor: colors.card },
+  sheetHandle: { width: 40, height: 5, backgroundColor: colors.borderStrong },
+};

@@ -1,0 +1,5 @@
+import { useConnectionStore } from '../stores/connectionStore.js';
+
+export function useIsOnline() {
+  return useConnectionStore((state) => state.isOnline);
+}

@@ -1,0 +1,35 @@
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { formatISO } from 'date-fns/formatISO';
+import { memoizeByReference } from './memoize.js';
+
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 86_400_000;
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+
+/** Returns the `YYYY-MM-DD` date of a `Date` in the device's time zone. */
+export const getDeviceDate = memoizeByReference((instant) =>
+  formatISO(instant, { representation: 'date' }),
+);
+
+// A conversion calls Intl, which is slow on Hermes; all rows of a list share one per time zone.
+const lastConversionByTimeZone = new Map();
+
+/** Returns `{ date: 'YYYY-MM-DD', time: 'HH:MM' }` for the `Date` `instant` in `timeZone`. */
+export function getZonedDateTime(instant, timeZone) {
+  const timestamp = instant.getTime();
+  const lastConversion = lastConversionByTimeZone.get(timeZone);
+  if (lastConversion?.timestamp === timestamp) return lastConversion.dateTime;
+
+  const isoText = formatISO(toZonedTime(instant, timeZone));
+  const dateTime = { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+  lastConversionByTimeZone.set(timeZone, { timestamp, dateTime });
+  return dateTime;
+}

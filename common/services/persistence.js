@@ -1,0 +1,149 @@
+import { create } from 'zustand';
+import { NewerVersionError, parseState, serializeState } from '../rules/storedState.js';
+import { archiveValue, deleteValue, readValue, writeValue } from './keyValueStorage.js';
+
+/** Maps a store's name to `unreadable`, `newerVersion`, `writeFailed` or undefined. */
+export const useStorageFaults = create(() => ({}));
+
+const persistersByStore = new Map();
+
+/**
+ * Mirrors one store in AsyncStorage. zustand's `persist` middleware is not used because it
+ * overwrites data that it could not read and does not report failed writes.
+ */
+class StorePersister {
+  isWritable = false;
+  savedState = undefined;
+  lastOperation = Promise.resolve();
+
+  constructor(store, definition) {
+    this.store = store;
+    this.definition = definition;
+    this.key = `rotunda:${definition.name}`;
+    store.subscribe(() => this.save());
+  }
+
+  setFault(fault) {
+    const { name } = this.definition;
+    if (useStorageFaults.getState()[name] !== fault) useStorageFaults.setState({ [name]: fault });
+  }
+
+  /** Runs storage operations in order. A failure sets a fault and resolves to false. */
+  enqueueOperation(failureFault, operation) {
+    this.lastOperation = this.lastOperation.then(operation).catch((error) => {
+      this.setFault(error instanceof NewerVersionError ? 'newerVersion' : failureFault);
+      return false;
+    });
+    return this.lastOperation;
+  }
+
+  async writeState() {
+    const state = this.store.getState();
+    await writeValue(this.key, serializeState(state, this.definition.version));
+    return this.markSaved(state);
+  }
+
+  markSaved(state) {
+    this.savedState = state;
+    this.isWritable = true;
+    this.setFault(undefined);
+    return true;
+  }
+
+  load() {
+    return this.enqueueOperation('unreadable', async () => {
+      // Android can remount the app in a live process, where memory is newer than storage.
+      if (this.isWritable) return true;
+      const text = await readValue(this.key);
+      if (text !== null) this.store.setState(parseState(text, this.definition));
+      return this.markSaved(this.store.getState());
+    });
+  }
+
+  save() {
+    return this.enqueueOperation('writeFailed', () => {
+      if (!this.isWritable) return false;
+      return this.store.getState() === this.savedState || this.writeState();
+    });
+  }
+
+  archive() {
+    return this.enqueueOperation('unreadable', async () => {
+      await archiveValue(this.key);
+      return this.writeState();
+    });
+  }
+
+  erase() {
+    const state = this.store.getState();
+    const keptEntries = this.definition.impersonalKeys.map((key) => [key, state[key]]);
+    this.store.setState(
+      { ...this.store.getInitialState(), ...Object.fromEntries(keptEntries) },
+      true,
+    );
+    return this.enqueueOperation('writeFailed', async () => {
+      await deleteValue(this.key);
+      return this.writeState();
+    });
+  }
+}
+
+/**
+ * Creates a zustand store whose every change is saved once `loadStores` has read it.
+ *
+ * @param {object} definition
+ * @param {string} definition.name Suffix of the storage key.
+ * @param {number} definition.version
+ * @param {object} definition.schema zod schema of the state.
+ * @param {object} definition.initialState
+ * @param {object} [definition.migrations] `migrations[n]` converts version `n` to `n + 1`.
+ * @param {string[]} [definition.impersonalKeys] State keys that `eraseStores` keeps.
+ */
+export function createPersistentStore({ initialState, impersonalKeys = [], ...definition }) {
+  const store = create(() => initialState);
+  persistersByStore.set(store, new StorePersister(store, { ...definition, impersonalKeys }));
+  return store;
+}
+
+async function runForEachPersister(operation) {
+  const results = await Promise.all([...persistersByStore.values()].map(operation));
+  return results.every(Boolean);
+}
+
+/** Reads every store that has not loaded yet. Resolves to true if all are readable. */
+export function loadStores() {
+  return runForEachPersister((persister) => persister.load());
+}
+
+/** Resolves to true once the current state of `store` is in storage, or false if it cannot be. */
+export function saveStore(store) {
+  return persistersByStore.get(store).save();
+}
+
+/** Repeats every failed read and write. Resolves to true if no fault remains. */
+export function retryStores() {
+  return runForEachPersister(async (persister) => (await persister.load()) && persister.save());
+}
+
+/** Sets aside a copy of each unreadable value, so that its store can save again. */
+export function archiveUnreadableStores() {
+  const faults = useStorageFaults.getState();
+  return runForEachPersister(
+    (persister) => faults[persister.definition.name] !== 'unreadable' || persister.archive(),
+  );
+}
+
+/** Deletes all personal data of every store, archived copies included. */
+export function eraseStores() {
+  return runForEachPersister((persister) => persister.erase());
+}
+
+/** Finishes pending writes and returns every store to its state before `loadStores`. */
+export function unloadStores() {
+  return runForEachPersister(async (persister) => {
+    await persister.lastOperation;
+    persister.isWritable = false;
+    persister.store.setState(persister.store.getInitialState(), true);
+    return true;
+  });
+}

@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import { Suspense, use } from 'react';
+import { App } from '../App.js';
+import { FakeDialog } from './fakes/FakeDialog.js';
+import { PreviewFrame } from './frame/PreviewFrame.js';
+import { installSimulatedLocation } from './frame/simulatedLocation.js';
+import { createPreviewServices } from './services.js';
+
+const MIN_DESKTOP_WIDTH = 760;
+
+installSimulatedLocation();
+const servicesPromise = createPreviewServices();
+
+function PreviewApp() {
+  return <App services={use(servicesPromise)} />;
+}
+
+function Preview() {
+  return (
+    <Suspense>
+      <PreviewApp />
+      <FakeDialog />
+    </Suspense>
+  );
+}
+
+// The frame loads this same page in a phone-width iframe, where the app itself is registered.
+registerRootComponent(window.innerWidth >= MIN_DESKTOP_WIDTH ? PreviewFrame : Preview);

@@ -1,0 +1,5 @@
+import { TabScreen } from '../common/components/TabScreen.js';
+
+export function DeskScreen() {
+  return <TabScreen title="Desk" />;
+}

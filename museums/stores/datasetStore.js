@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+import bundledDataset from '../../data/museums.json';
+
+export const useDatasetStore = create(() => ({ dataset: bundledDataset }));

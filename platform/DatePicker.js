@@ -1,0 +1,55 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { PickerDialog } from '../common/components/PickerDialog.js';
+import { colors } from '../common/theme.js';
+
+function IosDatePicker({ title, mode, initialValue, minimumDate, onConfirm, onCancel }) {
+  const [value, setValue] = useState(initialValue);
+  return (
+    <PickerDialog title={title} onConfirm={() => onConfirm(value)} onCancel={onCancel}>
+      <DateTimePicker
+        mode={mode}
+        display="spinner"
+        themeVariant="dark"
+        textColor={colors.text}
+        value={value}
+        minimumDate={minimumDate}
+        style={styles.picker}
+        onValueChange={(_event, date) => setValue(date)}
+      />
+    </PickerDialog>
+  );
+}
+
+// Android has no combined picker, so `datetime` opens the date dialog and then the time dialog.
+function AndroidDatePicker({ mode, initialValue, minimumDate, onConfirm, onCancel }) {
+  const openDateDialog = useEffectEvent(() => {
+    const openTimeDialog = (value) =>
+      DateTimePickerAndroid.open({
+        mode: 'time',
+        value,
+        onDismiss: onCancel,
+        onValueChange: (_event, date) => onConfirm(date),
+      });
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: initialValue,
+      minimumDate,
+      onDismiss: onCancel,
+      onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
+    });
+  });
+
+  useEffect(() => {
+    openDateDialog();
+  }, []);
+  return null;
+}
+
+/** The system's picker, open while mounted. `mode` is `date` or `datetime`; values are `Date`s. */
+export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

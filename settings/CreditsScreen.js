@@ -1,0 +1,5 @@
+import { TabScreen } from '../common/components/TabScreen.js';
+
+export function CreditsScreen() {
+  return <TabScreen title="Credits" />;
+}

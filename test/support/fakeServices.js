@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { createFakeFiles } from '../../dev/fakes/fakeFiles.js';
+import { FakeMapView } from './FakeMapView.js';
+
+/** A test picks a date with `fireEvent(screen.getByTestId('date-picker'), 'confirm', date)`. */
+function FakeDatePicker(pickerProps) {
+  return <View testID="date-picker" {...pickerProps} />;
+}
+
+export function createFakeServices(overrides = {}) {
+  return {
+    BaseMapView: FakeMapView,
+    DatePicker: FakeDatePicker,
+    confirmAction: jest.fn(async () => true),
+    files: createFakeFiles(),
+    openSystemSettings: jest.fn(),
+    shareText: jest.fn(async () => {}),
+    ...overrides,
+  };
+}
