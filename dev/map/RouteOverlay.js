@@ -2,17 +2,11 @@ import { ROUTE_STROKES } from '../../map/routeStrokes.js';
 
 const SVG_STYLE = { position: 'absolute', pointerEvents: 'none' };
 
-/** pigeon-maps injects `latLngToPixel` and `mapState` into its direct children. */
-export function RouteOverlay({ route, latLngToPixel, mapState }) {
+/** pigeon-maps injects `latLngToPixel` into its direct children. */
+export function RouteOverlay({ route, latLngToPixel }) {
   const points = route.map(([lon, lat]) => latLngToPixel([lat, lon])).join(' ');
   return (
-    <svg
-      width={mapState.width}
-      height={mapState.height}
-      style={SVG_STYLE}
-      data-testid="route-line"
-      aria-hidden
-    >
+    <svg width="100%" height="100%" style={SVG_STYLE} data-testid="route-line" aria-hidden>
       {ROUTE_STROKES.map(({ color, width }) => (
         <polyline
           key={color}
