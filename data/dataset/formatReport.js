@@ -21,7 +21,7 @@ export function formatReport({ dataset, warnings, unlistedRecords, outputPath })
   const { museums, dataVersion } = dataset;
   const formatCount = (label, predicate) => {
     const count = museums.filter(predicate).length;
-    return `${label}: ${count} (${Math.round((100 * count) / museums.length)}%)`;
+    return `${label}: ${count} (${Math.floor((100 * count) / museums.length)}%)`;
   };
   const duplicateLines = findProbableDuplicates(museums).map((pair) =>
     pair.map(formatMuseum).join(' ~ '),

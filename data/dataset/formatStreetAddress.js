@@ -1,6 +1,7 @@
 import { normalizeText } from '../../common/rules/text.js';
 
-const LOCALITY_SUFFIX_PATTERN = /,[^,\d]+,[a-z .]+ \d{5}(?:-\d{4})?$/i;
+const LOCALITY_SUFFIX_PATTERN =
+  /(?:^|,)[^,\d]+,[a-z .]+ (?:\d{5}(?:-\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d)$/i;
 const POST_OFFICE_BOX_PATTERN =
   /\b(?:p\.? ?o\.? ?(?:box|drawer)|post office box|box(?= \d)) ?\w*/gi;
 const UPPERCASE_WORD_PATTERN = /^(?:[NS][EW]|US|SR|FM|CR|RR|MLK|JFK|II|III|[A-Z]\d+|\d+[A-Z])$/;

@@ -6,7 +6,7 @@ const KEYWORD_PATTERNS = {
   history: /\b(?:(?<!natural )history|historical|historic (?:site|house))\b/,
   children: /\b(?:childrens(?: \w+)? museum|kids)\b/,
   garden: /\b(?:botanic|botanical|arboretum|(?<!sculpture )gardens?)\b/,
-  maritime: /\b(?:maritime|seaport|whaling|nautical|naval|battleship|lighthouse)\b/,
+  maritime: /\b(?:maritime|seaport|whaling|nautical|naval|battleship|lighthouse museum)\b/,
 };
 
 /** Returns the one category whose keywords occur in `name`; `other` if none or several do. */

@@ -1,5 +1,6 @@
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
-import { appendValue, compareText } from './collections.js';
+import { groupRecords } from '../gazetteer/collections.js';
+import { compareText } from './compareText.js';
 
 const RESTRICTION_TERMS = ['radiusMi', 'isDiscretionary', 'requiresProofOfResidence'];
 
@@ -22,12 +23,10 @@ function createStatement(records, program, isCatalog) {
 }
 
 function listStatements({ catalogRecord, rosterRecords }, program, rosterScopes) {
-  const recordsByRoster = new Map();
-  rosterRecords
-    .filter(({ rosterIndex, country }) =>
-      rosterScopes[rosterIndex].has(getScopeKey(program, country)),
-    )
-    .forEach((record) => appendValue(recordsByRoster, record.rosterIndex, record));
+  const recordsInScope = rosterRecords.filter(({ rosterIndex, country }) =>
+    rosterScopes[rosterIndex].has(getScopeKey(program, country)),
+  );
+  const recordsByRoster = groupRecords(recordsInScope, ({ rosterIndex }) => rosterIndex);
   // The sort is stable, so the catalog comes first among statements of one date.
   return [
     ...(catalogRecord ? [createStatement([catalogRecord], program, true)] : []),
@@ -42,13 +41,16 @@ function getDecidingListings(statements) {
   return statements.filter(({ date }) => date === newest.date).flatMap(({ listings }) => listings);
 }
 
-// Only files that have the term's column decide it, and their most restrictive value applies.
-function mergeRestriction(statements, term) {
-  const informedStatements = statements.filter(({ listings }) =>
+// Only files that have the term's column decide it.
+function getTermValues(statements, term) {
+  const definingStatements = statements.filter(({ listings }) =>
     listings.some((listing) => listing[term] !== undefined),
   );
-  const values = getDecidingListings(informedStatements).map((listing) => listing[term]);
-  return values.sort((first, second) => Number(second) - Number(first))[0];
+  return getDecidingListings(definingStatements).flatMap((listing) => listing[term] ?? []);
+}
+
+function getStrictestValue(statements, term) {
+  return getTermValues(statements, term).sort((first, second) => Number(second) - Number(first))[0];
 }
 
 /** Returns the current listing of each program in which the group's museum participates. */
@@ -59,13 +61,13 @@ export function mergeListings(group, rosterScopes) {
     if (listings.length === 0) return [];
     const restrictions = RESTRICTION_TERMS.map((term) => [
       term,
-      mergeRestriction(statements, term),
+      getStrictestValue(statements, term),
     ]);
     return {
       program,
       benefitText: listings.find(({ benefitText }) => benefitText)?.benefitText,
       isUnconfirmed: listings.every(({ isUnconfirmed }) => isUnconfirmed),
-      exclusions: listings.flatMap(({ exclusions }) => exclusions ?? []),
+      exclusions: getTermValues(statements, 'exclusions'),
       ...Object.fromEntries(restrictions),
     };
   });

@@ -2,9 +2,9 @@ import { find as findTimeZones } from 'geo-tz';
 
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { museumSchema } from '../../museums/rules/datasetSchema.js';
-import { groupRecords } from './groupRecords.js';
 import { inferCategory } from './inferCategory.js';
 import { getRegionKey } from './matchKeys.js';
+import { matchRecords } from './matchRecords.js';
 import { getScope, getScopeKey, mergeListings } from './mergeListings.js';
 import { getBenefit, getExclusions } from './programTerms.js';
 
@@ -19,15 +19,18 @@ const DETAIL_FIELDS = [
 ];
 const MAX_MATCH_DISTANCE_KM = 50;
 
-/** Returns the group's records in order of precedence for details. */
+/** Returns the records that describe the operating museum, in order of precedence for details. */
 function listRecords({ catalogRecord, rosterRecords }) {
-  return catalogRecord ? [catalogRecord, ...rosterRecords] : rosterRecords;
+  return [catalogRecord, ...rosterRecords].filter(
+    (record) => record && !record.isPermanentlyClosed,
+  );
 }
 
-function isPermanentlyClosed({ catalogRecord, rosterRecords: [newestRecord] }) {
+function isPermanentlyClosed({ catalogRecord, rosterRecords }) {
   if (catalogRecord?.isPermanentlyClosed) return true;
-  if (!newestRecord?.isPermanentlyClosed) return false;
-  return !catalogRecord || newestRecord.updatedAt > catalogRecord.updatedAt;
+  const closedAt = rosterRecords.find((record) => record.isPermanentlyClosed)?.updatedAt;
+  if (!closedAt || closedAt < rosterRecords[0].updatedAt) return false;
+  return !catalogRecord || closedAt > catalogRecord.updatedAt;
 }
 
 function mergeDetails(records) {
@@ -45,11 +48,18 @@ function createMuseum(group, listings) {
   const records = listRecords(group);
   const [primaryRecord] = records;
   const details = mergeDetails(records);
+  const { lat, lon, locationPrecision } =
+    group.catalogRecord ??
+    records.find((record) => record.locationPrecision === 'building') ??
+    primaryRecord;
   return museumSchema.parse({
     ...primaryRecord,
     ...details,
     id: group.id,
-    timeZone: findTimeZones(primaryRecord.lat, primaryRecord.lon)[0],
+    lat,
+    lon,
+    locationPrecision,
+    timeZone: findTimeZones(lat, lon)[0],
     category: details.category ?? inferCategory(primaryRecord),
     programs: listings.map(({ program }) => program),
     benefits: listings.map(getBenefit),
@@ -99,7 +109,7 @@ function findUnlistedRecords(groups, rosters) {
  * order, `warnings`, and `unlistedRecords`: catalog records that a current roster should list.
  */
 export function mergeRecords({ catalog, rosters }) {
-  const { groups, warnings } = groupRecords(catalog, rosters);
+  const { groups, warnings } = matchRecords(catalog, rosters);
   const operatingGroups = groups.filter((group) => !isPermanentlyClosed(group));
   const rosterScopes = rosters.map((records) => getScope(records, ({ country }) => country));
   return {

@@ -90,6 +90,12 @@ function parseRow({ lineNumber, cells }, { columns, filePath, headerLocation, is
     const counts = `the row has ${cells.length} cells and the header has ${columns.length}`;
     return { problems: [`${location}: ${counts}. Quote cells that contain the delimiter.`] };
   }
+  const filledCells = cells.filter((cell) => cell.trim() !== '');
+  if (filledCells.length === 1) {
+    return {
+      problems: [`${location}: the row has only "${filledCells[0]}". Complete or delete it.`],
+    };
+  }
   const cellTexts = Object.fromEntries(
     columns.map((column, index) => [column, normalizeCell(cells[index] ?? '', column)]),
   );

@@ -1,7 +1,7 @@
 import zipcodes from 'zipcodes';
 
-import { getDistanceKm } from '../../common/rules/geometry.js';
 import { museumInputSchema } from '../../museums/rules/datasetSchema.js';
+import { findNearestRecord } from '../gazetteer/collections.js';
 import { getRegionCountry, parseCountry, parseRegion } from './cells/localityCells.js';
 import { CellError, InputError } from './errors.js';
 
@@ -9,15 +9,11 @@ const MAX_POSTAL_AREA_DISTANCE_KM = 50;
 
 // Requiring the city's name keeps a border town out of the neighboring region.
 function findRegion({ city, lat, lon }) {
-  const [nearestArea] = Object.values(zipcodes.codes)
+  const postalAreas = Object.values(zipcodes.codes)
     .filter((area) => area.city.toLowerCase().includes(city.toLowerCase()))
-    .map(({ state, latitude, longitude }) => ({
-      state,
-      distanceKm: getDistanceKm({ lat, lon }, { lat: latitude, lon: longitude }),
-    }))
-    .filter(({ distanceKm }) => distanceKm <= MAX_POSTAL_AREA_DISTANCE_KM)
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-  return nearestArea?.state ?? '';
+    .map(({ state, latitude, longitude }) => ({ state, lat: latitude, lon: longitude }));
+  const { record, distanceKm } = findNearestRecord({ lat, lon }, postalAreas);
+  return distanceKm <= MAX_POSTAL_AREA_DISTANCE_KM ? record.state : '';
 }
 
 function getLocality(fields) {

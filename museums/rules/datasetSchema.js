@@ -56,6 +56,7 @@ function checkUniqueIds(museums, context) {
 const textSchema = z.string().min(1);
 const dateSchema = z.iso.date();
 const timeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+const weekdaySchema = z.literal([0, 1, 2, 3, 4, 5, 6]);
 const programSchema = z.enum(PROGRAM_CODES);
 const httpUrlSchema = z.string().regex(HTTP_URL_PATTERN, 'Expected an http or https URL');
 const monthDaySchema = z
@@ -64,7 +65,7 @@ const monthDaySchema = z
 
 const hoursWindowSchema = z
   .object({
-    weekday: z.int().min(0).max(6),
+    weekday: weekdaySchema,
     open: timeSchema,
     close: timeSchema,
     season: z.object({ start: monthDaySchema, end: monthDaySchema }).optional(),
@@ -106,7 +107,7 @@ const museumFieldsSchema = z.object({
   exclusionRadiusKm: exclusionSchema.shape.radiusKm.optional(),
   requiresProofOfResidence: z.boolean().optional(),
   hours: z.array(hoursWindowSchema).default([]),
-  appointmentOnly: z.array(z.object({ weekday: hoursWindowSchema.shape.weekday })).default([]),
+  appointmentOnly: z.array(z.object({ weekday: weekdaySchema })).default([]),
   closures: z.array(z.object({ date: dateSchema, note: z.string().optional() })).default([]),
   hoursSourceUrl: httpUrlSchema.optional(),
   hoursUpdatedAt: dateSchema.optional(),

@@ -2,7 +2,7 @@ import { PROGRAM_CODES } from '../../../common/rules/programs.js';
 import { CellError } from '../errors.js';
 
 const ID_PATTERN = /^[a-z0-9]+(?:-[a-z0-9]+)+$/;
-const DECIMAL_PATTERN = /^[+-]?\d+(?:[.,]\d*)?$/;
+const DECIMAL_PATTERN = /^[+-]?\d+(?:[.,]\d*)?(?:e[+-]?\d+)?$/i;
 const TRUE_VALUES = ['yes', 'y', 'true', '1', 'x'];
 const FALSE_VALUES = ['no', 'n', 'false', '0'];
 const MAX_RADIUS_MI = 500;

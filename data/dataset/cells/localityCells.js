@@ -5,7 +5,7 @@ import { normalizeText } from '../../../common/rules/text.js';
 import { CellError } from '../errors.js';
 
 const CANADIAN_REGIONS = 'AB BC MB NB NL NS NT NU ON PE QC SK YT'.split(' ');
-const REGION_NAMES = {
+export const REGION_NAMES = {
   ...zipcodes.states.abbr,
   // Missing from zipcodes, or spelled differently there.
   AS: 'American Samoa',

@@ -1,19 +1,26 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { appendValue, compareText } from './collections.js';
+import { groupRecords } from '../gazetteer/collections.js';
+import { compareText } from './compareText.js';
 import { InputError } from './errors.js';
-import { generateId, getMatchKey, getRegionalNameKey, getRegionKey } from './matchKeys.js';
+import {
+  generateId,
+  getMatchKey,
+  getRegionalNameKey,
+  getRegionKey,
+  normalizeName,
+} from './matchKeys.js';
 
 // Lists disagree on the city of one site, such as Bronx and New York.
 const SAME_SITE_RADIUS_KM = 2;
 
-function getNames(record) {
-  return [record.name, ...(record.otherNames ?? [])];
+function listNameEntries(record) {
+  const names = [record.name, ...(record.otherNames ?? [])];
+  const keys = new Set(names.map((name) => getRegionalNameKey(record, name)));
+  return [...keys].map((key) => ({ key, record }));
 }
 
 function findRepeatedRecords(catalog, column, getKey) {
-  const recordsByKey = new Map();
-  catalog.forEach((record) => appendValue(recordsByKey, getKey(record), record));
-  return [...recordsByKey.values()].flatMap(([first, ...repeats]) =>
+  return [...groupRecords(catalog, getKey).values()].flatMap(([first, ...repeats]) =>
     repeats.map(
       (record) =>
         `${record.location}, column ${column}, value "${record[column]}": ` +
@@ -25,27 +32,34 @@ function findRepeatedRecords(catalog, column, getKey) {
 function checkCatalog(catalog) {
   const problems = [
     ...findRepeatedRecords(catalog, 'id', ({ id }) => id),
-    ...findRepeatedRecords(catalog, 'name', (record) => getMatchKey(record)),
+    ...findRepeatedRecords(catalog, 'name', getMatchKey),
   ];
   if (problems.length > 0) throw new InputError(problems);
+}
+
+// "Laguna Art Museum" in "Laguna" is the one in Laguna Beach, wherever its centroid was geocoded.
+function hasTruncatedCity(record, candidate) {
+  const containsCity = (text) =>
+    ` ${normalizeName(text)} `.includes(` ${normalizeName(record.city)} `);
+  return (
+    record.locationPrecision === 'city' && containsCity(record.name) && containsCity(candidate.city)
+  );
 }
 
 /** Returns a function from a roster record to the catalog records of its best kind of match. */
 function createCatalogMatcher(catalog) {
   const recordsById = new Map(catalog.map((record) => [record.id, record]));
-  const recordsByName = new Map();
-  for (const record of catalog) {
-    const keys = new Set(getNames(record).map((name) => getRegionalNameKey(record, name)));
-    keys.forEach((key) => appendValue(recordsByName, key, record));
-  }
+  const entriesByName = groupRecords(catalog.flatMap(listNameEntries), ({ key }) => key);
   return (record) => {
     if (recordsById.has(record.id)) return [recordsById.get(record.id)];
-    const candidates = recordsByName.get(getRegionalNameKey(record)) ?? [];
+    const entries = entriesByName.get(getRegionalNameKey(record)) ?? [];
+    const candidates = entries.map((entry) => entry.record);
     const matchKey = getMatchKey(record);
     const predicates = [
       (candidate) => getMatchKey(candidate) === matchKey,
       (candidate) => getMatchKey(candidate, record.name) === matchKey,
       (candidate) => getDistanceKm(candidate, record) <= SAME_SITE_RADIUS_KM,
+      (candidate) => hasTruncatedCity(record, candidate),
     ];
     const predicate = predicates.find((isMatch) => candidates.some(isMatch));
     return predicate ? candidates.filter(predicate) : [];
@@ -67,8 +81,7 @@ function sortRosterRecords(records) {
 /** Returns a function from a roster record to the ids of the museums that it may describe. */
 function createIdResolver(catalog, rosterRecords) {
   const findCatalogMatches = createCatalogMatcher(catalog);
-  const recordsByMatchKey = new Map();
-  rosterRecords.forEach((record) => appendValue(recordsByMatchKey, getMatchKey(record), record));
+  const recordsByMatchKey = groupRecords(rosterRecords, getMatchKey);
   return (record) => {
     const catalogMatches = findCatalogMatches(record);
     if (catalogMatches.length > 0) return catalogMatches.map(({ id }) => id);
@@ -94,11 +107,32 @@ function findIdConflicts({ id, catalogRecord, rosterRecords }) {
     );
 }
 
+// Two buildings of one name and city would get one generated id, so neither merging nor
+// separating them is safe.
+function findSiteConflicts({ rosterRecords }) {
+  const buildings = rosterRecords.filter((record) => record.locationPrecision === 'building');
+  return buildings.flatMap((record, index) =>
+    buildings
+      .slice(0, index)
+      .filter(
+        (other) =>
+          other.rosterIndex === record.rosterIndex &&
+          getMatchKey(other) === getMatchKey(record) &&
+          getDistanceKm(other, record) > SAME_SITE_RADIUS_KM,
+      )
+      .map(
+        (other) =>
+          `${record.location}, column name, value "${record.name}": ${other.location} has the ` +
+          'same name and city at another site. Rename one row, or correct its lat and lon.',
+      ),
+  );
+}
+
 /**
  * Returns one `{ id, catalogRecord?, rosterRecords }` group per museum, and `warnings`.
  * `rosterRecords` are sorted newest first, and each has the `rosterIndex` of its file.
  */
-export function groupRecords(catalog, rosters) {
+export function matchRecords(catalog, rosters) {
   checkCatalog(catalog);
   const rosterRecords = sortRosterRecords(
     rosters.flatMap((records, rosterIndex) => records.map((item) => ({ ...item, rosterIndex }))),
@@ -124,7 +158,7 @@ export function groupRecords(catalog, rosters) {
     groupsById.get(id).rosterRecords.push(record);
   }
   const groups = [...groupsById.values()].sort((first, second) => compareText(first.id, second.id));
-  const problems = groups.flatMap(findIdConflicts);
+  const problems = [...groups.flatMap(findIdConflicts), ...groups.flatMap(findSiteConflicts)];
   if (problems.length > 0) throw new InputError(problems);
   return { groups, warnings };
 }
