@@ -1,0 +1,11 @@
+import { createPersistentStore } from '../../common/services/persistence.js';
+import { EMPTY_VISIT_LOG } from '../rules/visitLog.js';
+import { visitLogSchema } from '../rules/visitSchema.js';
+
+/** Holds the visit log. Change it by passing a transition of rules/visitLog.js to `setState`. */
+export const useVisitStore = createPersistentStore({
+  name: 'visits',
+  version: 1,
+  schema: visitLogSchema,
+  initialState: EMPTY_VISIT_LOG,
+});
