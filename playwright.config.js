@@ -4,11 +4,11 @@ import which from 'which';
 const TEST_PORT = 8790;
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 // Set PREVIEW_URL to reuse the preview of a running `npm run dev` instead of exporting one.
-const { PREVIEW_URL, CHROMIUM_PATH } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 function findChromium() {
   const executablePath =
-    CHROMIUM_PATH ??
+    process.env.CHROMIUM_PATH ??
     BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (executablePath) return executablePath;
   throw new Error(`None of ${BROWSER_COMMANDS.join(', ')} is on PATH; set CHROMIUM_PATH`);

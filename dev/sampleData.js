@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { getDeviceDate } from '../common/rules/calendar.js';
+import { createSampleVisitState } from './samples/sampleVisits.js';
 
 function createSampleMemberships(now) {
   const sharedFields = {
@@ -42,5 +43,6 @@ export function createSampleStates(now) {
       residence: { label: 'Milwaukee, WI', lat: 43.0389, lon: -87.9065 },
     },
     memberships: { memberships: createSampleMemberships(now) },
+    visits: createSampleVisitState(now),
   };
 }

@@ -4,7 +4,15 @@ import { Platform, StyleSheet } from 'react-native';
 import { PickerDialog } from '../common/components/PickerDialog.js';
 import { colors } from '../common/theme.js';
 
-function IosDatePicker({ title, mode, initialValue, minimumDate, onConfirm, onCancel }) {
+function IosDatePicker({
+  title,
+  mode,
+  initialValue,
+  onConfirm,
+  onCancel,
+  minimumDate,
+  maximumDate,
+}) {
   const [value, setValue] = useState(initialValue);
   return (
     <PickerDialog title={title} onConfirm={() => onConfirm(value)} onCancel={onCancel}>
@@ -15,6 +23,7 @@ function IosDatePicker({ title, mode, initialValue, minimumDate, onConfirm, onCa
         textColor={colors.text}
         value={value}
         minimumDate={minimumDate}
+        maximumDate={maximumDate}
         style={styles.picker}
         onValueChange={(_event, date) => setValue(date)}
       />
@@ -23,7 +32,7 @@ function IosDatePicker({ title, mode, initialValue, minimumDate, onConfirm, onCa
 }
 
 // Android has no combined picker, so `datetime` opens the date dialog and then the time dialog.
-function AndroidDatePicker({ mode, initialValue, minimumDate, onConfirm, onCancel }) {
+function AndroidDatePicker({ mode, initialValue, onConfirm, onCancel, minimumDate, maximumDate }) {
   const openDateDialog = useEffectEvent(() => {
     const openTimeDialog = (value) =>
       DateTimePickerAndroid.open({
@@ -36,6 +45,7 @@ function AndroidDatePicker({ mode, initialValue, minimumDate, onConfirm, onCance
       mode: 'date',
       value: initialValue,
       minimumDate,
+      maximumDate,
       onDismiss: onCancel,
       onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
     });

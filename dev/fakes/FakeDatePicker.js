@@ -4,12 +4,21 @@ import { useState } from 'react';
 import { PickerDialog } from '../../common/components/PickerDialog.js';
 import { colors, radii, spacing } from '../../common/theme.js';
 
+const LAST_FOUR_DIGIT_YEAR = new Date(9999, 0);
 const INPUT_FORMATS = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
 };
 
-export function FakeDatePicker({ title, mode, initialValue, minimumDate, onConfirm, onCancel }) {
+export function FakeDatePicker({
+  title,
+  mode,
+  initialValue,
+  minimumDate,
+  maximumDate = LAST_FOUR_DIGIT_YEAR,
+  onConfirm,
+  onCancel,
+}) {
   const { type, pattern } = INPUT_FORMATS[mode];
   const [text, setText] = useState(format(initialValue, pattern));
   return (
@@ -22,7 +31,7 @@ export function FakeDatePicker({ title, mode, initialValue, minimumDate, onConfi
         type={type}
         aria-label="Date picker"
         min={minimumDate && format(minimumDate, pattern)}
-        max={format(new Date(9999, 0), pattern)}
+        max={format(maximumDate, pattern)}
         value={text}
         style={inputStyle}
         onChange={(event) => setText(event.target.value)}
