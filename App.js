@@ -18,6 +18,7 @@ import { startClock, stopClock } from './common/stores/clockStore.js';
 import { refreshConnection, watchConnection } from './common/stores/connectionStore.js';
 import { colors } from './common/theme.js';
 import { refreshLocation } from './map/stores/locationStore.js';
+import { useMembershipMaintenance } from './memberships/hooks/useMembershipMaintenance.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 
 SplashScreen.preventAutoHideAsync();
@@ -31,6 +32,7 @@ function SessionEffects() {
   });
   useEffect(() => stopClock, []);
   useEffect(() => watchConnection(), []);
+  useMembershipMaintenance();
   return null;
 }
 

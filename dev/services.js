@@ -1,7 +1,10 @@
 import { get, set } from 'idb-keyval';
+import { setFullBrightness } from './fakes/fakeBrightness.js';
 import { FakeDatePicker } from './fakes/FakeDatePicker.js';
 import { confirmAction, shareText } from './fakes/FakeDialog.js';
 import { createFakeFiles } from './fakes/fakeFiles.js';
+import { pickPhoto } from './fakes/fakePhotos.js';
+import { addPassToWallet } from './fakes/fakeWallet.js';
 import { FakeMapView } from './map/FakeMapView.js';
 
 const FILES_KEY = 'files';
@@ -21,6 +24,9 @@ export async function createPreviewServices() {
     DatePicker: FakeDatePicker,
     confirmAction,
     files: createFakeFiles(contentsByPath, () => set(FILES_KEY, contentsByPath)),
+    pickPhoto,
+    setFullBrightness,
+    addPassToWallet,
     openSystemSettings,
     shareText,
   };

@@ -1,9 +1,12 @@
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
+import { setFullBrightness } from './brightness.js';
 import { DatePicker } from './DatePicker.js';
 import { confirmAction } from './dialogs.js';
 import { files } from './files.js';
 import { NativeMapView } from './map/NativeMapView.js';
+import { pickPhoto } from './photos.js';
+import { addPassToWallet } from './wallet.js';
 
 /** What only a phone can provide. Screens reach these through `useServices`. */
 export const deviceServices = {
@@ -11,6 +14,9 @@ export const deviceServices = {
   DatePicker,
   confirmAction,
   files,
+  addPassToWallet,
+  setFullBrightness,
+  pickPhoto,
   openSystemSettings: () => Linking.openSettings(),
   shareText: ({ title, message }) => Share.share({ title, message }, { subject: title }),
 };
