@@ -65,10 +65,19 @@ export function buildZipOnlyTowns(zipRecords, knownTowns) {
     (record) =>
       record.isPlausible && !hasCoarseCoordinates(record) && !knownKeys.has(getTownKey(record)),
   );
-  return [...groupRecords(records, getTownKey).values()].map(([record]) => ({
-    ...record,
-    population: DEFAULT_POPULATION,
-  }));
+  const recordsByPrefix = groupRecords(zipRecords, getZipPrefix);
+  const getNeighborDistanceKm = (record) => {
+    const prefixRecords = recordsByPrefix.get(getZipPrefix(record));
+    const neighbors = prefixRecords.filter((other) => other.name !== record.name);
+    return findNearestRecord(record, neighbors).distanceKm;
+  };
+  // A town's codes can disagree; the one far from all other codes is the county centroid.
+  return [...groupRecords(records, getTownKey).values()].map((townRecords) => {
+    const [record] = townRecords.toSorted(
+      (first, second) => getNeighborDistanceKm(first) - getNeighborDistanceKm(second),
+    );
+    return { ...record, population: DEFAULT_POPULATION };
+  });
 }
 
 function selectZipPoint(record, town, prefixRecords) {
