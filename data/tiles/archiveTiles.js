@@ -1,12 +1,16 @@
 import { projectPoint, TILE_SIZE_PT } from '../../map/rules/projection.js';
+import { getRegionBounds } from '../../map/rules/region.js';
+import { getRegionForCamera } from '../../map/rules/viewport.js';
 import { MAX_ARCHIVE_ZOOM } from '../../map/rules/zoomLimits.js';
 
 export const NORTH_AMERICA_BOUNDS = [-168, 7, -52, 68];
+const DETAIL_BOUNDS = [-161, 17.5, -52, 66];
 const WORLD_BOUNDS = [-180, -85, 179.9, 85];
 const MAX_WORLD_ZOOM = 3;
 // For a missing tile, Android scales an ancestor at most three levels below the map's zoom.
-const MAX_CONTINENT_ZOOM = 7;
-const MIN_POPULATION_BY_ZOOM = { 8: 25_000, 9: 150_000 };
+const MAX_CONTINENT_ZOOM = 6;
+const MIN_POPULATION_BY_ZOOM = { 7: 0, 8: 30_000 };
+const TOWN_MARGIN_SIZE_PT = { width: 96, height: 32 };
 
 function getTileAt(point, zoom) {
   const { x, y } = projectPoint(point, zoom);
@@ -28,18 +32,24 @@ function listTilesInBounds([west, south, east, north], zoom) {
   return tiles;
 }
 
+// The margin adds the adjacent tile when a town's label crosses into it.
+function listTilesAroundTown(town, zoom) {
+  const region = getRegionForCamera({ ...town, zoom }, TOWN_MARGIN_SIZE_PT);
+  return listTilesInBounds(getRegionBounds(region), zoom);
+}
+
 function listTilesAtZoom(towns, zoom) {
   if (zoom <= MAX_WORLD_ZOOM) return listTilesInBounds(WORLD_BOUNDS, zoom);
-  const continentTiles = listTilesInBounds(NORTH_AMERICA_BOUNDS, zoom);
-  if (zoom <= MAX_CONTINENT_ZOOM) return continentTiles;
+  if (zoom <= MAX_CONTINENT_ZOOM) return listTilesInBounds(NORTH_AMERICA_BOUNDS, zoom);
 
-  const populationByPath = new Map();
-  for (const town of towns) {
-    const path = getTilePath(getTileAt(town, zoom));
-    populationByPath.set(path, (populationByPath.get(path) ?? 0) + town.population);
-  }
-  return continentTiles.filter(
-    (tile) => populationByPath.get(getTilePath(tile)) >= MIN_POPULATION_BY_ZOOM[zoom],
+  const populatedPaths = new Set(
+    towns
+      .filter(({ population }) => population >= MIN_POPULATION_BY_ZOOM[zoom])
+      .flatMap((town) => listTilesAroundTown(town, zoom))
+      .map(getTilePath),
+  );
+  return listTilesInBounds(DETAIL_BOUNDS, zoom).filter((tile) =>
+    populatedPaths.has(getTilePath(tile)),
   );
 }
 
