@@ -8,6 +8,7 @@ const VARIANT_COLORS = {
   primary: { foreground: colors.text, background: colors.primary },
   secondary: { foreground: colors.text, background: colors.control },
   positive: { foreground: colors.textOnBright, background: tones.positive.foreground },
+  warning: { foreground: colors.textOnBright, background: tones.warning.foreground },
   destructive: tones.negative,
   black: { foreground: colors.text, background: colors.black, border: colors.borderStrong },
   link: { foreground: colors.link, background: 'transparent' },
