@@ -7,6 +7,7 @@ import { HttpError } from './HttpError.js';
 import { createLoggingOptions } from './logging.js';
 import { registerMuseumRoutes } from './museums/museumRoutes.js';
 import { registerPassRoutes } from './pass/passRoutes.js';
+import { registerRouteRoutes } from './route/routeRoutes.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -57,5 +58,6 @@ export function createServer(config, { passSigner, logStream } = {}) {
   app.register(registerMuseumRoutes, { datasetPath: config.datasetPath, rateLimit: reducedLimit });
   app.register(registerPassRoutes, { passSigner, rateLimit: reducedLimit });
   app.register(registerGeocodeRoutes);
+  app.register(registerRouteRoutes, { valhallaUrl: config.valhallaUrl });
   return app;
 }
