@@ -1,5 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { TabScreen } from '../common/components/TabScreen.js';
+import { useAndroidBack } from '../common/hooks/useAndroidBack.js';
+import { useOrigin } from '../map/hooks/useLocation.js';
+import { choosePlace, refreshLocation } from '../map/stores/locationStore.js';
+import { NearbyList } from './components/nearby/NearbyList.js';
+import { NearbyMap } from './components/nearby/NearbyMap.js';
+import { NearbySubtitle } from './components/nearby/NearbySubtitle.js';
+import { OriginChooser } from './components/nearby/OriginChooser.js';
+import { useNearbyFilters } from './hooks/useNearbyFilters.js';
+import { useNearbyMuseums } from './hooks/useNearbyMuseums.js';
+import { getNearbyRegion } from './rules/nearby.js';
+import { addRecentPlace } from './stores/recentSearchStore.js';
 
-export function NearbyScreen() {
-  return <TabScreen title="Nearby" />;
+export function NearbyScreen({ navigation }) {
+  const origin = useOrigin();
+  const filterState = useNearbyFilters();
+  const { items, markers, summary } = useNearbyMuseums(origin, filterState);
+  // `list`, `map` or `chooser`.
+  const [mode, setMode] = useState('list');
+  const showList = () => setMode('list');
+  const showChooser = () => setMode('chooser');
+
+  useAndroidBack(useIsFocused() && origin !== null && mode !== 'list', showList);
+  // Another tab can choose a place or a card and then open this one to show its museums.
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        setMode((current) => (current === 'chooser' ? 'list' : current));
+      }),
+    [navigation],
+  );
+
+  const openMuseum = useCallback(
+    (museum) => navigation.navigate('MuseumDetail', { museumId: museum.id }),
+    [navigation],
+  );
+
+  const originActions = {
+    onSelectPlace(place) {
+      choosePlace(place);
+      addRecentPlace(place);
+      showList();
+    },
+    onUseDeviceLocation() {
+      choosePlace(null);
+      refreshLocation({ shouldAsk: true });
+      showList();
+    },
+  };
+  const subtitle = origin && <NearbySubtitle summary={summary} onPress={showChooser} />;
+
+  if (!origin || mode === 'chooser') {
+    return (
+      <TabScreen title="Nearby" subtitle={subtitle}>
+        <OriginChooser
+          {...originActions}
+          hasOrigin={origin !== null}
+          // A position that arrives while the user types must not replace the field.
+          onFocus={showChooser}
+          onCancel={showList}
+        />
+      </TabScreen>
+    );
+  }
+
+  // Another place or card resets the scroll offset and the camera; a new position does not.
+  const resultsKey = [origin.label, filterState.membership?.id].join();
+  const region = getNearbyRegion(items, origin);
+  const resultProps = { items, markers, region, filterState, onPressMuseum: openMuseum };
+
+  if (mode === 'map') return <NearbyMap key={resultsKey} {...resultProps} onShowList={showList} />;
+  return (
+    <TabScreen title="Nearby" subtitle={subtitle}>
+      <NearbyList
+        key={resultsKey}
+        {...resultProps}
+        {...originActions}
+        onShowMap={() => setMode('map')}
+      />
+    </TabScreen>
+  );
 }

@@ -1,11 +1,10 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../common/components/Banner.js';
-import { ListGroup } from '../../common/components/ListGroup.js';
-import { ListRow } from '../../common/components/ListRow.js';
 import { Text } from '../../common/components/Text.js';
 import { OFFLINE_MESSAGE } from '../../common/rules/requestErrors.js';
 import { colors, sizes, spacing } from '../../common/theme.js';
 import { MAX_PLACE_QUERY_LENGTH } from '../rules/placeSchema.js';
+import { PlaceList } from './PlaceList.js';
 
 const EMPTY_MESSAGES = {
   pending: 'Looking up places…',
@@ -23,21 +22,7 @@ export function PlaceSuggestions({
   if (status === 'offline') {
     return <Banner icon="cloud-offline-outline" title={OFFLINE_MESSAGE} message={offlineMessage} />;
   }
-  if (places.length > 0) {
-    return (
-      <ListGroup>
-        {places.map((place) => (
-          <ListRow
-            key={`${place.label} ${place.lat} ${place.lon}`}
-            icon={place.kind === 'region' ? 'map-outline' : 'location-outline'}
-            title={place.label}
-            accessory={null}
-            onPress={() => onSelectPlace(place)}
-          />
-        ))}
-      </ListGroup>
-    );
-  }
+  if (places.length > 0) return <PlaceList places={places} onSelectPlace={onSelectPlace} />;
   if (status === 'error') {
     return (
       <Banner

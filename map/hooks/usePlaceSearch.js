@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useIsOnline } from '../../common/hooks/useIsOnline.js';
 import { describeRequestError } from '../../common/rules/requestErrors.js';
-import { showRetryToast } from '../../common/stores/toastStore.js';
+import { hideToast, showRetryToast, useToastStore } from '../../common/stores/toastStore.js';
 import { MAX_PLACE_QUERY_LENGTH, MIN_PLACE_QUERY_LENGTH } from '../rules/placeSchema.js';
 import { fetchPlaces } from '../services/geocoder.js';
 
@@ -43,8 +43,13 @@ export function usePlaceSearch(text) {
   const places = useLatestPlaces(blockingStatus ? NO_PLACES : data);
 
   useEffect(() => {
-    if (!error || !isFetchedAfterMount) return;
+    if (!error || !isFetchedAfterMount) return undefined;
     showRetryToast(describeRequestError(error, 'Place search'), () => refetch());
+    const { toast } = useToastStore.getState();
+    // Once the text changes, Retry would request a different query from the one that failed.
+    return () => {
+      if (useToastStore.getState().toast === toast) hideToast();
+    };
   }, [error, isFetchedAfterMount, refetch]);
 
   return { status: blockingStatus ?? status, places, retrySearch: () => refetch() };

@@ -1,14 +1,23 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { ALL_FIELDS, getSearchIndex, WORD_FIELDS } from './searchIndex.js';
-import { getTranspositions, removeStopWords, splitWords } from './searchTerms.js';
+import {
+  createPhrase,
+  delimitWords,
+  getTranspositions,
+  MIN_ACRONYM_LENGTH,
+  removeStopWords,
+  splitWords,
+} from './searchTerms.js';
 
-const MAX_QUERY_LENGTH = 200;
-const MIN_ACRONYM_LENGTH = 3;
+export const MAX_QUERY_LENGTH = 200;
+
+const MAX_SELECTIVE_MATCH_COUNT = 200;
 const MIN_ONE_EDIT_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 9;
-const FIELD_BOOSTS = { name: 2, otherNames: 1.5, locality: 1, acronyms: 1 };
+const FIELD_BOOSTS = { name: 2, otherNames: 1.5, locality: 1, contractions: 1 };
 const EXACT_NAME_BOOST = 4;
 const NAME_PREFIX_BOOST = 2;
+const NAME_SUBSTRING_BOOST = 1.5;
 const PROXIMITY_SCALE_KM = 100;
 
 function createTermQuery(term) {
@@ -27,16 +36,44 @@ function createTypoQuery(term) {
   };
 }
 
-function findMatches(miniSearch, terms, createQuery) {
-  return miniSearch.search(
-    { combineWith: 'AND', queries: terms.map(createQuery) },
-    { boost: FIELD_BOOSTS },
+function findIndexMatches(miniSearch, terms) {
+  const runQuery = (queries) =>
+    miniSearch.search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS });
+  const exactMatches = runQuery(terms.map(createTermQuery));
+  return exactMatches.length > 0 ? exactMatches : runQuery(terms.map(createTypoQuery));
+}
+
+function createPrefixPredicate(term) {
+  const delimitedTerm = delimitWords([term]);
+  return ({ delimitedWords }) => delimitedWords.includes(delimitedTerm);
+}
+
+/**
+ * Returns `{ id, score }[]`. A frequent term such as "m" or "museum" only filters the matches:
+ * scoring it would exceed the frame budget and contribute little to their order.
+ */
+function findMatches({ miniSearch, documents }, terms) {
+  const selectiveTerms = [];
+  const predicates = [];
+  for (const term of new Set(terms)) {
+    const hasPrefix = createPrefixPredicate(term);
+    if (documents.filter(hasPrefix).length > MAX_SELECTIVE_MATCH_COUNT) predicates.push(hasPrefix);
+    else selectiveTerms.push(term);
+  }
+  const candidates =
+    selectiveTerms.length > 0
+      ? findIndexMatches(miniSearch, selectiveTerms)
+      : documents.map(({ id }) => ({ id, score: 1 }));
+  return predicates.reduce(
+    (matches, hasPrefix) => matches.filter(({ id }) => hasPrefix(documents[id])),
+    candidates,
   );
 }
 
-function getPhraseBoost({ name, otherPhrases }, phrase) {
-  if (name === phrase || otherPhrases.includes(phrase)) return EXACT_NAME_BOOST;
-  return name.startsWith(phrase) ? NAME_PREFIX_BOOST : 1;
+function getPhraseBoost({ phrases }, phrase) {
+  if (phrases.includes(phrase)) return EXACT_NAME_BOOST;
+  if (phrases[0].startsWith(phrase)) return NAME_PREFIX_BOOST;
+  return phrases[0].includes(phrase) ? NAME_SUBSTRING_BOOST : 1;
 }
 
 function getProximityBoost(museum, origin) {
@@ -53,16 +90,14 @@ export function searchMuseums(museums, query, { limit, origin } = {}) {
   const terms = removeStopWords(splitWords(query));
   if (terms.length === 0) return [];
 
-  const { miniSearch, documents } = getSearchIndex(museums);
-  const exactMatches = findMatches(miniSearch, terms, createTermQuery);
-  const matches =
-    exactMatches.length > 0 ? exactMatches : findMatches(miniSearch, terms, createTypoQuery);
-  const phrase = terms.join(' ');
-  return matches
-    .map(({ id, score }) => ({
-      museum: museums[id],
-      score: score * getPhraseBoost(documents[id], phrase) * getProximityBoost(museums[id], origin),
-    }))
+  const searchIndex = getSearchIndex(museums);
+  const phrase = createPhrase(terms);
+  return findMatches(searchIndex, terms)
+    .map(({ id, score }) => {
+      const museum = museums[id];
+      const phraseBoost = getPhraseBoost(searchIndex.documents[id], phrase);
+      return { museum, score: score * phraseBoost * getProximityBoost(museum, origin) };
+    })
     .sort((first, second) => second.score - first.score)
     .slice(0, limit)
     .map(({ museum }) => museum);

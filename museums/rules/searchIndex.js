@@ -1,10 +1,17 @@
 import MiniSearch from 'minisearch';
 import { memoizeByReference } from '../../common/rules/memoize.js';
 import { formatLocality } from './museumText.js';
-import { expandSynonyms, getAcronyms, removeStopWords, splitWords } from './searchTerms.js';
+import {
+  createPhrase,
+  delimitWords,
+  expandSynonyms,
+  getContractions,
+  removeStopWords,
+  splitWords,
+} from './searchTerms.js';
 
 export const WORD_FIELDS = ['name', 'otherNames', 'locality'];
-export const ALL_FIELDS = [...WORD_FIELDS, 'acronyms'];
+export const ALL_FIELDS = [...WORD_FIELDS, 'contractions'];
 
 const getPartialIndex = memoizeByReference(() => ({
   documents: [],
@@ -18,17 +25,21 @@ const getPartialIndex = memoizeByReference(() => ({
 
 function createDocument(museum, museumIndex) {
   const wordLists = [museum.name, ...(museum.otherNames ?? [])].map(splitWords);
-  const [nameKeywords, ...otherKeywordLists] = wordLists.map(removeStopWords);
-  const otherKeywords = new Set(otherKeywordLists.flat());
+  const [nameWords, ...otherWordLists] = wordLists;
   // A word that several names share would otherwise score once for each of them.
-  nameKeywords.forEach((keyword) => otherKeywords.delete(keyword));
+  const otherWords = [...new Set(otherWordLists.flat())].filter(
+    (word) => !nameWords.includes(word),
+  );
+  const localityWords = splitWords(formatLocality(museum));
+  const allWords = [...nameWords, ...otherWords, ...localityWords].flatMap(expandSynonyms);
   return {
     id: museumIndex,
-    name: nameKeywords.join(' '),
-    otherNames: [...otherKeywords].join(' '),
-    locality: splitWords(formatLocality(museum)).join(' '),
-    acronyms: [...new Set(wordLists.flatMap(getAcronyms))].join(' '),
-    otherPhrases: otherKeywordLists.map((keywords) => keywords.join(' ')),
+    name: nameWords.join(' '),
+    otherNames: otherWords.join(' '),
+    locality: localityWords.join(' '),
+    contractions: [...new Set(wordLists.flatMap(getContractions))].join(' '),
+    phrases: wordLists.map((words) => createPhrase(removeStopWords(words))),
+    delimitedWords: delimitWords(allWords),
   };
 }
 

@@ -12,13 +12,16 @@ const SYNONYM_GROUPS = [
 const SYNONYMS_BY_WORD = new Map(
   SYNONYM_GROUPS.flatMap((group) => group.map((word) => [word, group])),
 );
+const PLURAL_SUFFIX_PATTERN = /([a-z]{2}[a-rt-z])s\b/g;
+const MAX_PARTICLE_LENGTH = 3;
 const DOTTED_INITIAL_PATTERN = /\b(\w)\.(?=\w\b)/g;
-const MIN_INITIALS_LENGTH = 3;
 
-/** Returns the normalized words of `text`; "U.S." is the one word "us". */
+export const MIN_ACRONYM_LENGTH = 3;
+
+/** Returns the normalized words of `text`; "U.S." becomes "us" and "Gardens" "garden". */
 export function splitWords(text) {
   const normalizedText = normalizeText(text.replace(DOTTED_INITIAL_PATTERN, '$1'));
-  return normalizedText ? normalizedText.split(' ') : [];
+  return normalizedText ? normalizedText.replace(PLURAL_SUFFIX_PATTERN, '$1').split(' ') : [];
 }
 
 /** Returns `words` unchanged if all are stop words, since "the" also begins "Theodore". */
@@ -27,12 +30,22 @@ export function removeStopWords(words) {
   return keywords.length > 0 ? keywords : words;
 }
 
+/** Puts a space before every word, so that a substring test matches only at the start of one. */
+export function delimitWords(words) {
+  return ` ${words.join(' ')}`;
+}
+
+/** Returns `delimitWords` with one spelling for each group of synonyms, for comparing names. */
+export function createPhrase(words) {
+  return delimitWords(words.map((word) => SYNONYMS_BY_WORD.get(word)?.[0] ?? word));
+}
+
 export function expandSynonyms(word) {
   return SYNONYMS_BY_WORD.get(word) ?? word;
 }
 
-/** Returns the acronyms of a name's `words`, without stop words ("mfa") and with "of" ("moma"). */
-export function getAcronyms(words) {
+/** Returns the acronyms of `words` without stop words ("mfa") and with "of" ("moma"). */
+function getAcronyms(words) {
   let shortAcronym = '';
   let longAcronym = '';
   for (const word of words) {
@@ -40,8 +53,15 @@ export function getAcronyms(words) {
     if (isKeyword) shortAcronym += word[0];
     if (isKeyword || word === 'of') longAcronym += word[0];
   }
-  const acronyms = shortAcronym === longAcronym ? [shortAcronym] : [shortAcronym, longAcronym];
-  return acronyms.filter((acronym) => acronym.length >= MIN_INITIALS_LENGTH);
+  return [shortAcronym, longAcronym].filter((acronym) => acronym.length >= MIN_ACRONYM_LENGTH);
+}
+
+/** Returns the one-word forms of a name: its acronyms, and "deyoung" for "de Young". */
+export function getContractions(words) {
+  const [firstWord, secondWord] = words;
+  const hasParticle =
+    secondWord && firstWord.length <= MAX_PARTICLE_LENGTH && !STOP_WORDS.has(firstWord);
+  return hasParticle ? [...getAcronyms(words), firstWord + secondWord] : getAcronyms(words);
 }
 
 /** Returns `word` with each pair of adjacent letters swapped, which Levenshtein counts as 2 edits. */

@@ -1,0 +1,89 @@
+import { memo, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../../common/components/EmptyState.js';
+import { SectionHeader } from '../../../common/components/SectionHeader.js';
+import { Text } from '../../../common/components/Text.js';
+import { TextButton } from '../../../common/components/TextButton.js';
+import { formatCount } from '../../../common/rules/format.js';
+import { sizes, spacing } from '../../../common/theme.js';
+import { PlaceSuggestions } from '../../../map/components/PlaceSuggestions.js';
+import { useChosenPlace } from '../../../map/hooks/useLocation.js';
+import { useSearchResults } from '../../hooks/useSearchResults.js';
+import { MuseumList } from '../MuseumList.js';
+
+// Keeps the Places section on the first screen of results.
+const COLLAPSED_ROW_COUNT = 3;
+
+function MuseumsHeader({ museumCount, onExpand }) {
+  const chosenPlace = useChosenPlace();
+  return (
+    <View aria-live="polite">
+      <SectionHeader
+        title={formatCount(museumCount, 'museum')}
+        accessory={onExpand && <TextButton label="Show all" onPress={onExpand} />}
+        style={styles.sectionHeader}
+      />
+      {chosenPlace && <Text variant="secondary">{`Distances from ${chosenPlace.label}`}</Text>}
+    </View>
+  );
+}
+
+function NoResults({ scope, onClearScope }) {
+  return (
+    <EmptyState
+      icon="search"
+      title={scope ? `No matches in ${scope.label}` : 'No matches'}
+      message="Check the spelling, or try fewer words or the name of the town."
+      action={scope && { label: 'Search all museums', onPress: onClearScope }}
+    />
+  );
+}
+
+/** Memoized, so that the field can show a keystroke before the results for it render. */
+export const SearchResults = memo(function SearchResults({
+  query,
+  scope,
+  onPressMuseum,
+  onSelectPlace,
+  onClearScope,
+}) {
+  const { items, placeSearch } = useSearchResults(query, scope);
+  const [expandedQuery, setExpandedQuery] = useState(null);
+  const listRef = useRef(null);
+  const isCollapsed = placeSearch && items.length > COLLAPSED_ROW_COUNT && expandedQuery !== query;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, scope]);
+
+  const header = (
+    <MuseumsHeader
+      museumCount={items.length}
+      onExpand={isCollapsed ? () => setExpandedQuery(query) : undefined}
+    />
+  );
+  const placesSection = placeSearch && (
+    <View style={styles.places}>
+      <SectionHeader title="Places" style={styles.sectionHeader} />
+      <PlaceSuggestions placeSearch={placeSearch} onSelectPlace={onSelectPlace} />
+    </View>
+  );
+
+  return (
+    <MuseumList
+      ref={listRef}
+      items={isCollapsed ? items.slice(0, COLLAPSED_ROW_COUNT) : items}
+      ListHeaderComponent={items.length > 0 ? header : null}
+      ListEmptyComponent={
+        placeSearch ? null : <NoResults scope={scope} onClearScope={onClearScope} />
+      }
+      footer={placesSection}
+      onPressMuseum={onPressMuseum}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  sectionHeader: { alignContent: 'center', minHeight: sizes.touchTarget, marginBottom: -10 },
+  places: { gap: 10, marginBottom: spacing.sm },
+});

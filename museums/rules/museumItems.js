@@ -1,0 +1,41 @@
+import { getDistanceKm } from '../../common/rules/geometry.js';
+import { getCoverage, isCoveredStatus } from '../../memberships/rules/coverage.js';
+import { getOpenStatus } from './hours.js';
+
+export const DEFAULT_FILTERS = { isCoveredOnly: false, isOpenNow: false, programs: [] };
+
+// On a holiday the row carries its own caveat; omitting it would empty the list for the whole day.
+const OPEN_NOW_STATUSES = ['open', 'holiday'];
+
+/** Returns `{ museum, coverageStatus, distanceKm }[]`; `distanceKm` needs an `origin`. */
+export function createMuseumItems(museums, origin, { memberships, residence, now }) {
+  return museums.map((museum) => ({
+    museum,
+    coverageStatus: getCoverage({ museum, memberships, residence, now }).status,
+    distanceKm: origin ? getDistanceKm(origin, museum) : undefined,
+  }));
+}
+
+/** Returns `createMuseumItems` in ascending distance, or by name if `origin` is null. */
+export function createSortedMuseumItems(museums, origin, coverageContext) {
+  const items = createMuseumItems(museums, origin, coverageContext);
+  if (origin) return items.sort((first, second) => first.distanceKm - second.distanceKm);
+  return items.sort((first, second) =>
+    first.museum.name.toLowerCase() < second.museum.name.toLowerCase() ? -1 : 1,
+  );
+}
+
+/** Keeps the items that pass every filter and are in any of `programs`. `isOpenNow` needs `now`. */
+export function filterMuseumItems(items, { isCoveredOnly, isOpenNow, programs }, now) {
+  const isSelectedProgram = (program) => programs.includes(program);
+  return items.filter(({ museum, coverageStatus }) => {
+    if (isCoveredOnly && !isCoveredStatus(coverageStatus)) return false;
+    if (programs.length > 0 && !museum.programs.some(isSelectedProgram)) return false;
+    return !isOpenNow || OPEN_NOW_STATUSES.includes(getOpenStatus(museum, now).status);
+  });
+}
+
+/** Converts an item to an element of `MapView`'s `markers`. */
+export function createMuseumMarker({ museum: { id, lat, lon, name }, coverageStatus }) {
+  return { id, lat, lon, title: name, coverageStatus };
+}
