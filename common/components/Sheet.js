@@ -1,7 +1,8 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../hooks/useAndroidBack.js';
 import { spacing } from '../theme.js';
 import { IconButton } from './IconButton.js';
 import { SHEET_CHROME_PROPS } from './SheetChrome.js';
@@ -23,14 +24,7 @@ export function Sheet({ title, onClose, children }) {
     sheetRef.current.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(true, onClose);
 
   return (
     <BottomSheetModal
