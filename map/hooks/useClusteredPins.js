@@ -13,7 +13,7 @@ export function useClusteredPins({ markers, selectedMarkerId, camera, viewport, 
   }, [clusterIndex, markers, selectedMarkerId, camera, viewport, spiderState]);
 
   function expandCluster(cluster) {
-    const expansion = getClusterExpansion(clusterIndex, cluster, { camera, viewport, maxZoom });
+    const expansion = getClusterExpansion(cluster, { camera, viewport, maxZoom });
     setSpiderState(expansion.isSpiderfied ? getNextSpiderState(spiderState, cluster) : null);
     return expansion.region;
   }

@@ -85,7 +85,7 @@ test.each([9, 18])('pressing clusters reaches every marker with a zoom limit of 
     const { cluster } = pins.find((pin) => pin.cluster?.markers.includes(marker)) ?? {};
     if (!cluster || remainingPressCount === 0) return false;
 
-    const { region, isSpiderfied } = getClusterExpansion(clusterIndex, cluster, view);
+    const { region, isSpiderfied } = getClusterExpansion(cluster, view);
     const camera = getCameraForRegion(region, view.viewport);
     const spiderState = isSpiderfied ? getNextSpiderState(view.spiderState, cluster) : null;
     return isReachable(marker, { ...view, camera, spiderState }, remainingPressCount - 1);
