@@ -91,7 +91,10 @@ export const sizes = {
 
 export const opacities = { pressed: 0.65, disabled: 0.45 };
 
-export const shadows = { floating: '0 4px 16px rgba(0, 0, 0, 0.45)' };
+export const shadows = {
+  stackedCard: '0 -3px 14px rgba(0, 0, 0, 0.4)',
+  floating: '0 4px 16px rgba(0, 0, 0, 0.45)',
+};
 
 export const surfaces = {
   card: {
