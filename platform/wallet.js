@@ -18,8 +18,8 @@ async function sharePassFile(passBytes) {
 }
 
 /**
- * Hands the `Uint8Array` `passBytes` to the device's wallet. Resolves to `added`, `canceled` or
- * `unsupported` on iOS, and to `shared` on Android, which does not report the outcome.
+ * Hands the `Uint8Array` `passBytes` to the device's wallet. Resolves to `added`, `alreadyPresent`,
+ * `canceled` or `unsupported` on iOS, and to `shared` on Android, which reports no outcome.
  */
 export async function addPassToWallet(passBytes) {
   if (Platform.OS === 'android') return sharePassFile(passBytes);

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../common/components/Text.js';
+import { colors, membershipCardColors } from '../../common/theme.js';
+import { getMemberNumberStyle } from '../rules/cardAppearance.js';
+
+/** A captioned value printed on a card. */
+export function CardField({ label, value, isTrailing, valueStyle }) {
+  return (
+    <View accessible style={[styles.field, isTrailing && styles.trailingField]}>
+      <Text variant="badge" color={membershipCardColors.label} style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="rowTitle" color={colors.text} style={valueStyle}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function MemberNumberField({ memberNumber }) {
+  return (
+    <CardField
+      label="Member number"
+      value={memberNumber}
+      valueStyle={[styles.memberNumber, getMemberNumberStyle(memberNumber)]}
+    />
+  );
+}
+
+/** Lays out `CardField`s side by side, wrapping when they do not fit. */
+export function CardFieldRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  field: { maxWidth: '100%' },
+  trailingField: { alignItems: 'flex-end', marginLeft: 'auto' },
+  label: { fontSize: 11, fontWeight: '500', letterSpacing: 1, textTransform: 'uppercase' },
+  memberNumber: { fontWeight: '700', fontVariant: ['tabular-nums'] },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+});

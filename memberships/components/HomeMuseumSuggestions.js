@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../common/components/Icon.js';
+import { ListGroup } from '../../common/components/ListGroup.js';
+import { ListRow } from '../../common/components/ListRow.js';
+import { Text } from '../../common/components/Text.js';
+import { TextButton } from '../../common/components/TextButton.js';
+import { spacing, tones } from '../../common/theme.js';
+import { useMuseum } from '../../museums/hooks/useMuseums.js';
+import { CATEGORIES } from '../../museums/rules/categories.js';
+import { formatLocality } from '../../museums/rules/museumText.js';
+
+export function HomeMuseumSuggestions({ museums, onSelect, onSelectUnlisted }) {
+  return (
+    <ListGroup>
+      {museums.map((museum) => (
+        <ListRow
+          key={museum.id}
+          icon={CATEGORIES[museum.category].icon}
+          title={museum.name}
+          subtitle={formatLocality(museum)}
+          accessory={null}
+          onPress={() => onSelect(museum)}
+        />
+      ))}
+      {onSelectUnlisted && (
+        <ListRow
+          icon="add-circle-outline"
+          title="My museum isn't listed"
+          accessory={null}
+          onPress={onSelectUnlisted}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+/** Names the town of the matched museum, since an unlisted museum can have the same name. */
+export function HomeMuseumMatch({ museumId, onReject }) {
+  const museum = useMuseum(museumId);
+  if (!museum) return null;
+  return (
+    <View style={styles.match}>
+      <Icon name="checkmark-circle" size={16} color={tones.positive.foreground} />
+      <Text variant="secondary" aria-live="polite" style={styles.locality}>
+        {formatLocality(museum)}
+      </Text>
+      <TextButton label="Not this one" onPress={onReject} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  match: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -spacing.sm },
+  locality: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../common/components/Banner.js';
+import { Button } from '../../common/components/Button.js';
+import { useIsOnline } from '../../common/hooks/useIsOnline.js';
+import { OFFLINE_MESSAGE } from '../../common/rules/requestErrors.js';
+import { useAddToWallet } from '../hooks/useAddToWallet.js';
+
+const FAILURE_BANNER = { icon: 'alert-circle-outline', message: '“Show at desk” still works.' };
+const SUCCESS_BANNER = { tone: 'positive', icon: 'checkmark-circle' };
+const OFFLINE_BANNER = { ...FAILURE_BANNER, icon: 'cloud-offline-outline', title: OFFLINE_MESSAGE };
+
+const FINAL_BANNERS = {
+  added: { ...SUCCESS_BANNER, title: 'Your pass is in Wallet' },
+  alreadyPresent: {
+    ...SUCCESS_BANNER,
+    title: 'This card was already in Wallet',
+    message: 'If you confirmed just now, this pass replaced the old one.',
+  },
+};
+const RETRYABLE_BANNERS = {
+  shared: {
+    tone: 'info',
+    icon: 'wallet-outline',
+    title: 'Check your wallet app for the pass',
+    message: "If it isn't there, try again and choose a wallet app.",
+  },
+  unavailable: { ...FAILURE_BANNER, title: "Passes can't be made right now" },
+  unsupported: { ...FAILURE_BANNER, title: "This device can't add passes" },
+  rejected: { ...FAILURE_BANNER, title: "Your wallet couldn't open the pass" },
+};
+
+/** The button that sends the pass request, with the outcome of the last attempt. */
+export function PassConfirmation({ membership, passMuseums }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { addToWallet, isAdding, outcome } = useAddToWallet(membership, passMuseums);
+
+  if (FINAL_BANNERS[outcome]) {
+    return (
+      <>
+        <Banner {...FINAL_BANNERS[outcome]} />
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      </>
+    );
+  }
+
+  const banner = isOnline ? RETRYABLE_BANNERS[outcome] : OFFLINE_BANNER;
+  return (
+    <>
+      {banner && <Banner {...banner} />}
+      <Button
+        label="Create pass"
+        icon="wallet"
+        isBusy={isAdding}
+        disabled={!isOnline}
+        onPress={addToWallet}
+      />
+    </>
+  );
+}
