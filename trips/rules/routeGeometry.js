@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 import { KM_PER_DEGREE } from '../../common/rules/geometry.js';
+import { getRegionForPoints } from '../../map/rules/region.js';
 
 // A position is at most 22 bytes of JSON, so ten trips hold at most 440 KB of geometry.
 const MAX_POSITION_COUNT = 2000;
@@ -21,6 +22,6 @@ export function simplifyGeometry(geometry) {
   return points.map(({ x, y }) => [roundCoordinate(x), roundCoordinate(y)]);
 }
 
-export function convertToPoints(geometry) {
-  return geometry.map(([lon, lat]) => ({ lat, lon }));
+export function getRouteRegion(geometry) {
+  return getRegionForPoints(geometry.map(([lon, lat]) => ({ lat, lon })));
 }

@@ -3,6 +3,7 @@ import { pointSchema } from '../../common/rules/pointSchema.js';
 
 export const CORRIDOR_WIDTHS_KM = [5, 10, 25];
 export const DEFAULT_CORRIDOR_KM = 10;
+export const MAX_CORRIDOR_KM = Math.max(...CORRIDOR_WIDTHS_KM);
 export const MIN_VISIT_MINUTES = 30;
 export const MAX_VISIT_MINUTES = 480;
 export const DEFAULT_VISIT_MINUTES = 90;

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { ListGroup } from '../../common/components/ListGroup.js';
+import { ListRow } from '../../common/components/ListRow.js';
+import { Pill } from '../../common/components/Pill.js';
+import { Sheet } from '../../common/components/Sheet.js';
+import { useNow } from '../../common/hooks/useClock.js';
+import { useServices } from '../../common/hooks/useServices.js';
+import { showToast } from '../../common/stores/toastStore.js';
+import { getDeparturePresets } from '../rules/departurePresets.js';
+import { formatDateTime, formatDeparture, getDeviceDateTime } from '../rules/tripText.js';
+import { setDeparture } from '../stores/tripStore.js';
+import { OptionRow } from './OptionRow.js';
+
+const TITLE = 'When do you leave?';
+
+export function DeparturePill({ tripId, departureDate }) {
+  const { DatePicker } = useServices();
+  const now = useNow();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = formatDeparture(departureDate, now);
+
+  function selectDeparture(date) {
+    if (date < now) showToast('That time has passed, so the trip leaves now.');
+    setDeparture(tripId, date > now ? date : undefined);
+    setIsSheetOpen(false);
+    setIsPickerOpen(false);
+  }
+
+  function openPicker() {
+    setIsSheetOpen(false);
+    setIsPickerOpen(true);
+  }
+
+  return (
+    <>
+      <Pill
+        label={label}
+        aria-label={`Departure: ${label}`}
+        trailingIcon="chevron-down"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={TITLE} onClose={() => setIsSheetOpen(false)}>
+          <ListGroup>
+            <OptionRow
+              title="Leave now"
+              isSelected={departureDate <= now}
+              onPress={() => selectDeparture(now)}
+            />
+            {getDeparturePresets(now).map(({ title, date }) => (
+              <OptionRow
+                key={title}
+                title={title}
+                subtitle={formatDateTime(getDeviceDateTime(date))}
+                isSelected={date.getTime() === departureDate.getTime()}
+                onPress={() => selectDeparture(date)}
+              />
+            ))}
+            <ListRow title="Choose a date and time" onPress={openPicker} />
+          </ListGroup>
+        </Sheet>
+      )}
+      {isPickerOpen && (
+        <DatePicker
+          title={TITLE}
+          mode="datetime"
+          initialValue={departureDate}
+          minimumDate={now}
+          onConfirm={selectDeparture}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../common/components/Text.js';
+import { TextButton } from '../../common/components/TextButton.js';
+import { useExternalLinks } from '../../common/hooks/useExternalLinks.js';
+import { spacing } from '../../common/theme.js';
+import { MapPin } from '../../map/components/MapPin.js';
+import { RouteEndPin, RouteStartPin } from '../../map/components/ReferencePins.js';
+import { useMuseum } from '../../museums/hooks/useMuseums.js';
+import { useUnits } from '../../settings/hooks/useSettings.js';
+import { formatEndpointTime } from '../rules/arrivalText.js';
+import { getTripEndpoints } from '../rules/endpoints.js';
+import { formatDrive } from '../rules/tripText.js';
+import { StopCard } from './StopCard.js';
+import { TimelineRow } from './TimelineRow.js';
+
+function EndpointRow({ pin, label, timeText, isLast }) {
+  return (
+    <TimelineRow marker={<View style={styles.endpointPin}>{pin}</View>} isLast={isLast}>
+      <View style={styles.endpointText}>
+        <Text variant="rowTitle">{label}</Text>
+        <Text variant="secondary">{timeText}</Text>
+      </View>
+    </TimelineRow>
+  );
+}
+
+function LegRow({ leg, from, to }) {
+  const { openDirections } = useExternalLinks();
+  const units = useUnits();
+  return (
+    <TimelineRow>
+      <Text variant="secondary" style={styles.legText}>
+        {formatDrive(leg, units)}
+      </Text>
+      <TextButton
+        label="Directions"
+        aria-label={`Directions to ${to.name ?? to.label}`}
+        style={styles.legButton}
+        onPress={() => openDirections({ from, to })}
+      />
+    </TimelineRow>
+  );
+}
+
+export function ItineraryTimeline({ trip, plan, stopActions }) {
+  const { departureDate, stops, destination } = plan;
+  const { start, end } = getTripEndpoints(trip);
+  // Directions to a museum with only its town's coordinates need the museum's record.
+  const startMuseum = useMuseum(start.museumId);
+  const endMuseum = useMuseum(end.museumId);
+  const origins = [startMuseum ?? start, ...stops.map(({ museum }) => museum)];
+
+  return (
+    <View>
+      <EndpointRow
+        pin={<RouteStartPin />}
+        label={start.label}
+        timeText={`Leave ${formatEndpointTime(departureDate, plan)}`}
+      />
+      {stops.map((stop, index) => {
+        const isFinal = !destination && index === stops.length - 1;
+        return (
+          <Fragment key={stop.museum.id}>
+            <LegRow leg={stop.leg} from={origins[index]} to={stop.museum} />
+            <TimelineRow marker={<MapPin coverageStatus={stop.coverageStatus} />} isLast={isFinal}>
+              <StopCard stop={stop} isFinal={isFinal} stopActions={stopActions} />
+            </TimelineRow>
+          </Fragment>
+        );
+      })}
+      {destination && (
+        <>
+          <LegRow leg={destination.leg} from={origins.at(-1)} to={endMuseum ?? end} />
+          <EndpointRow
+            isLast
+            pin={<RouteEndPin />}
+            label={end.label}
+            timeText={`Arrive ${formatEndpointTime(destination.arrivalAt, plan)}`}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  endpointPin: { justifyContent: 'center', height: 28 },
+  endpointText: { flex: 1, gap: 1, paddingTop: 3 },
+  legText: { flex: 1, alignSelf: 'center' },
+  legButton: { marginVertical: 2, paddingHorizontal: spacing.card },
+});

@@ -1,0 +1,68 @@
+import { getZonedDateTime } from '../../common/rules/calendar.js';
+import { formatClockTime, formatDate } from '../../common/rules/format.js';
+import { describeOpenStatus } from '../../museums/rules/hoursText.js';
+import { formatDateTime, formatRelativeTime, getDeviceDateTime } from './tripText.js';
+
+const STOP_TONES = { closed: 'negative', byAppointment: 'warning' };
+
+function isInOtherTimeZone({ arrivalAt, localArrival }) {
+  return getDeviceDateTime(arrivalAt).time !== localArrival.time;
+}
+
+function getTimeZoneSuffix(entry) {
+  return isInOtherTimeZone(entry) ? ' local time' : '';
+}
+
+function isStatusKnown({ status }) {
+  return status !== 'unknown' && status !== 'holiday';
+}
+
+/** Returns `{ label, detail, tone }` for `OpenStatusLine`, such as "Open when you arrive". */
+export function describeArrivalStatus({ openStatus, item }) {
+  const { label, tone } = describeOpenStatus(openStatus);
+  const isClosed = openStatus.status === 'closed';
+  const verb = isClosed && !item ? 'pass' : 'arrive';
+  return {
+    label: isClosed && openStatus.isStale ? 'Usually closed' : label,
+    detail: isStatusKnown(openStatus) ? ` when you ${verb}` : '',
+    tone: (item && STOP_TONES[openStatus.status]) ?? tone,
+  };
+}
+
+/** Extends `describeArrivalStatus` with the time: "Open when you arrive, about 11:10 AM". */
+export function describeArrival(entry, departureDate) {
+  const statusText = describeArrivalStatus(entry);
+  const prefix = isStatusKnown(entry.openStatus) ? `${statusText.detail},` : ' · arrive';
+  const time = formatRelativeTime(entry.localArrival, departureDate);
+  return { ...statusText, detail: `${prefix} about ${time}${getTimeZoneSuffix(entry)}` };
+}
+
+function describeClosing({ item, openStatus: { status, closesAt, isStale } }) {
+  const verb = isStale || status === 'holiday' ? 'Usually closes' : 'Closes';
+  return `${verb} at ${formatClockTime(closesAt.time)}${item ? ', before your visit ends' : ''}`;
+}
+
+/** Returns the sentences, possibly none, that qualify the status or coverage of `entry`. */
+export function getArrivalNotes(entry) {
+  const { opensAt, isStale } = entry.openStatus;
+  return [
+    entry.closesDuringVisit && describeClosing(entry),
+    opensAt?.dayOffset === 0 &&
+      `${isStale ? 'Usually opens' : 'Opens'} at ${formatClockTime(opensAt.time)}`,
+    entry.upcomingExpiry &&
+      `Your card expires ${formatDate(entry.upcomingExpiry, 'MMM d')}, before you arrive`,
+  ].filter(Boolean);
+}
+
+/** Returns "Sat, Jan 9 · 11:10 AM – 12:40 PM" in the museum's time zone. */
+export function formatVisitPeriod(stop) {
+  const { time: endTime } = getZonedDateTime(stop.visitEndAt, stop.museum.timeZone);
+  const period = `${formatDateTime(stop.localArrival)} – ${formatClockTime(endTime)}`;
+  return period + getTimeZoneSuffix(stop);
+}
+
+/** Formats a time at the start or destination, which have no known time zone, as device time. */
+export function formatEndpointTime(instant, { entries }) {
+  const crossesTimeZones = [entries[0], entries.at(-1)].filter(Boolean).some(isInOtherTimeZone);
+  return formatDateTime(getDeviceDateTime(instant)) + (crossesTimeZones ? ' your time' : '');
+}

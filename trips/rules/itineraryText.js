@@ -1,0 +1,51 @@
+import { formatClockTime, formatCount } from '../../common/rules/format.js';
+import { CONFIRM_NOTICE } from '../../common/rules/notices.js';
+import { COVERAGE_BADGES } from '../../memberships/rules/coverageBadges.js';
+import { formatLocality } from '../../museums/rules/museumText.js';
+import {
+  describeArrivalStatus,
+  formatEndpointTime,
+  formatVisitPeriod,
+  getArrivalNotes,
+} from './arrivalText.js';
+import { MORNING_DEPARTURE_TIME } from './schedule.js';
+import { getTotalDrive } from './tripPlan.js';
+import { formatDrive, formatTripTitle } from './tripText.js';
+
+export const OVERNIGHT_LABEL = `Stay the night, leave at ${formatClockTime(MORNING_DEPARTURE_TIME)}`;
+export const ESTIMATE_NOTICE = `Times are estimates without traffic or breaks. ${CONFIRM_NOTICE}`;
+
+/** Returns "2 stops · 301 mi · 5 h of driving". */
+export function formatItinerarySummary(plan, units) {
+  const drive = formatDrive(getTotalDrive(plan), units);
+  return `${formatCount(plan.stops.length, 'stop')} · ${drive} of driving`;
+}
+
+function formatStop(stop, index) {
+  const { museum, item, coverageStatus } = stop;
+  const { label, detail } = describeArrivalStatus(stop);
+  return [
+    `${index + 1}. ${museum.name}`,
+    [museum.address, formatLocality(museum)].filter(Boolean).join(', '),
+    formatVisitPeriod(stop),
+    `${label}${detail} · ${COVERAGE_BADGES[coverageStatus].label}`,
+    ...getArrivalNotes(stop),
+    item.isOvernight && OVERNIGHT_LABEL,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** Returns the `{ title, message }` of `shareText` for a trip and its `createTripPlan` result. */
+export function formatItinerary({ trip, plan, units }) {
+  const { departureDate, stops, destination } = plan;
+  const title = formatTripTitle(trip);
+  const paragraphs = [
+    `${title}\n${formatItinerarySummary(plan, units)}`,
+    `Start: ${trip.startLabel}\n${formatEndpointTime(departureDate, plan)}`,
+    ...stops.map(formatStop),
+    destination && `Arrive: ${trip.endLabel}\n${formatEndpointTime(destination.arrivalAt, plan)}`,
+    `Planned with Rotunda. ${ESTIMATE_NOTICE}`,
+  ];
+  return { title, message: paragraphs.filter(Boolean).join('\n\n') };
+}
