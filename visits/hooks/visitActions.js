@@ -14,7 +14,12 @@ import {
   removeWantEntry,
   updateVisit,
 } from '../rules/visitLog.js';
-import { findVisitById, findVisitOnDate, getMuseumDate } from '../rules/visitQueries.js';
+import {
+  findListEntry,
+  findVisitById,
+  findVisitOnDate,
+  getMuseumDate,
+} from '../rules/visitQueries.js';
 import { useVisitStore } from '../stores/visitStore.js';
 
 /** Shows `message` only once the log is in storage; a failed write offers a retry instead. */
@@ -44,18 +49,23 @@ function removeWithUndo(transition, message) {
   });
 }
 
-export function openVisitEditor({ museumId, id }) {
-  navigationRef.navigate('VisitEditor', { museumId, visitId: id });
+export function openVisitEditor({ museumId, id }, { hasMuseumLink } = {}) {
+  navigationRef.navigate('VisitEditor', { museumId, visitId: id, hasMuseumLink });
 }
 
-export function addBookmark(museum) {
+function addBookmark(museum) {
   useVisitStore.setState((log) => addWantEntry(log, { museum, id: randomUUID(), now: new Date() }));
-  Haptics.selectionAsync();
   return confirmSave('Added to Want to visit');
 }
 
 export function removeBookmark(museumId) {
   removeWithUndo((log) => removeWantEntry(log, museumId), 'Removed from Want to visit');
+}
+
+export function toggleBookmark(museum) {
+  Haptics.selectionAsync();
+  const isBookmarked = findListEntry(useVisitStore.getState(), museum.id, 'want') !== undefined;
+  return isBookmarked ? removeBookmark(museum.id) : addBookmark(museum);
 }
 
 export function removeVisit(visitId) {

@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+import { getZonedDateTime } from '../../common/rules/calendar.js';
+import { convertKmToUnits, formatClockTime } from '../../common/rules/format.js';
+import { getDistanceKm } from '../../common/rules/geometry.js';
+import { describeOpenStatus } from './hoursText.js';
+import { formatLocality, formatMuseumDistance } from './museumText.js';
+
+const ORIGIN_CLAUSES = { homeMuseum: 'your home museum is', residence: 'you live' };
+
+/** Returns the address and, given an `origin`, the distance. A chosen place is named. */
+export function describeLocation(museum, origin, units) {
+  const address = [museum.address, formatLocality(museum)].filter(Boolean).join(', ');
+  if (!origin) return address;
+  const distance = formatMuseumDistance(museum, getDistanceKm(origin, museum), units);
+  return `${address} · ${distance}${origin.label ? ` from ${origin.label}` : ''}`;
+}
+
+/** Returns a sentence if the museum's clock differs from the device's at `now`, else undefined. */
+export function describeLocalTime(museum, now) {
+  const { time } = getZonedDateTime(now, museum.timeZone);
+  if (time === format(now, 'HH:mm')) return undefined;
+  return `Times are local to ${museum.city}, where it's ${formatClockTime(time)} now.`;
+}
+
+/** Returns the closure note or holiday warning of a day of `getWeekSchedule`, if it has one. */
+export function getDayNote({ closure, isHoliday, status }) {
+  if (closure) return closure.note ?? 'Special closure';
+  const canBeVisited = status === 'open' || status === 'byAppointment';
+  return isHoliday && canBeVisited ? describeOpenStatus({ status: 'holiday' }).label : undefined;
+}
+
+export function describeExclusion({ origins, radiusKm, isDiscretionary }, units) {
+  const subject = origins.map((origin) => ORIGIN_CLAUSES[origin]).join(' or ');
+  const radius = `${Math.round(convertKmToUnits(radiusKm, units))} ${units}`;
+  const outcome = isDiscretionary ? 'May be refused' : 'Not offered';
+  return `${outcome} if ${subject} within ${radius}, in a straight line.`;
+}
+
+/** Returns the locality of a saved record's `museum`, which is undefined once it is delisted. */
+export function describeListing(museum) {
+  return museum ? formatLocality(museum) : 'No longer listed';
+}

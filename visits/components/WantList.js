@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { getDistanceKm } from '../../common/rules/geometry.js';
+import { useOrigin } from '../../map/hooks/useLocation.js';
+import { useCoverage } from '../../memberships/hooks/useCoverage.js';
+import { MuseumSummary } from '../../museums/components/detail/MuseumSummary.js';
+import { MuseumRow } from '../../museums/components/MuseumRow.js';
+import { useMuseum } from '../../museums/hooks/useMuseums.js';
+import { useWantEntries } from '../hooks/useVisits.js';
+import { removeBookmark } from '../hooks/visitActions.js';
+import { RecordList } from './RecordList.js';
+import { SwipeToDelete } from './SwipeToDelete.js';
+
+const EMPTY_STATE = {
+  icon: 'bookmark-outline',
+  title: 'Nothing saved yet',
+  message: 'Tap the bookmark on any museum to keep it here for later.',
+};
+
+function ListedMuseumRow({ museum, ...rowProps }) {
+  const origin = useOrigin();
+  const coverage = useCoverage(museum);
+  return (
+    <MuseumRow
+      museum={museum}
+      coverageStatus={coverage.status}
+      distanceKm={origin ? getDistanceKm(origin, museum) : undefined}
+      {...rowProps}
+    />
+  );
+}
+
+const WantRow = memo(function WantRow({ entry: { museumId, museumName } }) {
+  const navigation = useNavigation();
+  const museum = useMuseum(museumId);
+  const openMuseum = () => navigation.navigate('MuseumDetail', { museumId });
+  return (
+    <SwipeToDelete onDelete={() => removeBookmark(museumId)}>
+      {(accessibilityProps) =>
+        museum ? (
+          <ListedMuseumRow museum={museum} onPress={openMuseum} {...accessibilityProps} />
+        ) : (
+          <MuseumSummary storedName={museumName} onPress={openMuseum} {...accessibilityProps} />
+        )
+      }
+    </SwipeToDelete>
+  );
+});
+
+function renderItem({ item }) {
+  return <WantRow entry={item} />;
+}
+
+export function WantList() {
+  const entries = useWantEntries();
+  return <RecordList data={entries} renderItem={renderItem} emptyState={EMPTY_STATE} />;
+}
