@@ -21,6 +21,11 @@ function createProject(platform, ignoredPaths) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro resolves this entry point's `react-native` field; its CommonJS build has no worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     testMatch: ['**/*.test.js'],
     testPathIgnorePatterns: ignoredPaths,
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
