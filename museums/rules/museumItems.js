@@ -4,8 +4,10 @@ import { getOpenStatus } from './hours.js';
 
 export const DEFAULT_FILTERS = { isCoveredOnly: false, isOpenNow: false, programs: [] };
 
-// On a holiday the row carries its own caveat; omitting it would empty the list for the whole day.
-const OPEN_NOW_STATUSES = ['open', 'holiday'];
+/** True for the statuses that "Open now" keeps. Omitting `holiday` would empty the list all day. */
+export function isOpenStatus(status) {
+  return status === 'open' || status === 'holiday';
+}
 
 /** Returns `{ museum, coverageStatus, distanceKm }[]`; `distanceKm` needs an `origin`. */
 export function createMuseumItems(museums, origin, { memberships, residence, now }) {
@@ -31,7 +33,7 @@ export function filterMuseumItems(items, { isCoveredOnly, isOpenNow, programs },
   return items.filter(({ museum, coverageStatus }) => {
     if (isCoveredOnly && !isCoveredStatus(coverageStatus)) return false;
     if (programs.length > 0 && !museum.programs.some(isSelectedProgram)) return false;
-    return !isOpenNow || OPEN_NOW_STATUSES.includes(getOpenStatus(museum, now).status);
+    return !isOpenNow || isOpenStatus(getOpenStatus(museum, now).status);
   });
 }
 
