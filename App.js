@@ -17,6 +17,7 @@ import { loadStores } from './common/services/persistence.js';
 import { startClock, stopClock } from './common/stores/clockStore.js';
 import { refreshConnection, watchConnection } from './common/stores/connectionStore.js';
 import { colors } from './common/theme.js';
+import { useIntentSync } from './intents/hooks/useIntentSync.js';
 import { refreshLocation } from './map/stores/locationStore.js';
 import { useMembershipMaintenance } from './memberships/hooks/useMembershipMaintenance.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
@@ -33,6 +34,7 @@ function SessionEffects() {
   useEffect(() => stopClock, []);
   useEffect(() => watchConnection(), []);
   useMembershipMaintenance();
+  useIntentSync();
   return null;
 }
 

@@ -24,6 +24,7 @@ export async function createPreviewServices() {
     DatePicker: FakeDatePicker,
     confirmAction,
     files: createFakeFiles(contentsByPath, () => set(FILES_KEY, contentsByPath)),
+    intentBridge: null,
     pickPhoto,
     setFullBrightness,
     addPassToWallet,

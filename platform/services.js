@@ -4,6 +4,7 @@ import { setFullBrightness } from './brightness.js';
 import { DatePicker } from './DatePicker.js';
 import { confirmAction } from './dialogs.js';
 import { files } from './files.js';
+import { intentBridge } from './intentBridge.js';
 import { NativeMapView } from './map/NativeMapView.js';
 import { pickPhoto } from './photos.js';
 import { addPassToWallet } from './wallet.js';
@@ -14,6 +15,7 @@ export const deviceServices = {
   DatePicker,
   confirmAction,
   files,
+  intentBridge,
   addPassToWallet,
   setFullBrightness,
   pickPhoto,

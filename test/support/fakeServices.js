@@ -13,6 +13,7 @@ export function createFakeServices(overrides = {}) {
     DatePicker: FakeDatePicker,
     confirmAction: jest.fn(async () => true),
     files: createFakeFiles(),
+    intentBridge: null,
     pickPhoto: jest.fn(async () => ({ status: 'canceled' })),
     setFullBrightness: jest.fn(async () => {}),
     addPassToWallet: jest.fn(async () => 'added'),
