@@ -1,5 +1,4 @@
 import { Map as PigeonMap } from 'pigeon-maps';
-import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { API_URL } from '../../common/services/config.js';
 import { mapColors } from '../../common/theme.js';
@@ -10,6 +9,12 @@ import { usePigeonCamera } from './usePigeonCamera.js';
 
 // pigeon-maps has a light background, which shows until tiles load, and no prop to change it.
 const BACKGROUND_CSS = `div:has(> .fake-map-tiles) { background: ${mapColors.land} !important; }`;
+
+const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0 };
+
+function hideFailedTile({ target }) {
+  target.style.visibility = 'hidden';
+}
 
 const getTileUrl = (x, y, z) => `${API_URL}/tiles/${z}/${x}/${y}.png`;
 
@@ -30,7 +35,7 @@ export function FakeMapView({
   if (!hasLayout) return null;
 
   return (
-    <View style={StyleSheet.absoluteFill} testID="base-map">
+    <div style={CONTAINER_STYLE} data-testid="base-map" onErrorCapture={hideFailedTile}>
       <style href="fake-map" precedence="default">
         {BACKGROUND_CSS}
       </style>
@@ -52,6 +57,6 @@ export function FakeMapView({
           <PinOverlay key={pin.key} anchor={[pin.lat, pin.lon]} pin={pin} />
         ))}
       </PigeonMap>
-    </View>
+    </div>
   );
 }
