@@ -6,7 +6,7 @@ import { COUNTRY_NAMES, REGION_ALIASES, TOWN_ALIASES } from './aliases.js';
 import { getQualifierKey, getSearchKey, removeOptionalPrefix } from './searchKey.js';
 
 const GAZETTEER_DIRECTORY = path.join(import.meta.dirname, '../../data/gazetteer');
-const MAJOR_TOWN_POPULATION = 50_000;
+export const MAJOR_TOWN_POPULATION = 50_000;
 // Ranks a region below a large namesake (New York, NY) and above a small one (Indiana, PA).
 const REGION_RANKING_POPULATION = 200_000;
 const SINGLE_TOWN_REGION_CODES = ['DC', 'CDMX'];

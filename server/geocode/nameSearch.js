@@ -1,3 +1,4 @@
+import { MAJOR_TOWN_POPULATION } from './gazetteer.js';
 import { joinTokens } from './searchKey.js';
 
 // A match scores its population times one of these weights.
@@ -43,23 +44,24 @@ function getTypoValues(index, key) {
   return [...getFuzzyValues(index, key, 1), ...getExactValues(index, transposedKeys)];
 }
 
-function parseQualifier(qualifierIndex, tokens) {
+function parseExactQualifier(qualifierIndex, tokens) {
+  const regionCodes = getExactValues(qualifierIndex, [tokens.join(''), joinTokens(tokens)]);
+  return { regionCodes: new Set(regionCodes), isQualifierExact: true };
+}
+
+function parseApproximateQualifier(qualifierIndex, tokens) {
+  const exactQualifier = parseExactQualifier(qualifierIndex, tokens);
+  if (exactQualifier.regionCodes.size > 0) return exactQualifier;
   const key = tokens.join('');
-  const exactCodes = getExactValues(qualifierIndex, [key, joinTokens(tokens)]);
-  if (exactCodes.length > 0) return { regionCodes: new Set(exactCodes), isQualifierExact: true };
   const prefixCodes = getPrefixValues(qualifierIndex, key);
   const regionCodes = prefixCodes.length > 0 ? prefixCodes : getTypoValues(qualifierIndex, key);
   return { regionCodes: new Set(regionCodes), isQualifierExact: false };
 }
 
 /** Returns each way to read `tokens`: as a name alone, or as a name followed by a qualifier. */
-function listInterpretations({ qualifierIndex }, tokens) {
-  if (
-    tokens.length === 0 ||
-    tokens.length > MAX_TOKEN_COUNT ||
-    tokens.join('').length > MAX_KEY_LENGTH
-  )
-    return [];
+function listInterpretations({ qualifierIndex }, tokens, parseQualifier) {
+  const isTooLong = tokens.length > MAX_TOKEN_COUNT || tokens.join('').length > MAX_KEY_LENGTH;
+  if (tokens.length === 0 || isTooLong) return [];
   const interpretations = [{ nameKeys: getNameKeys(tokens) }];
   for (let splitIndex = 1; splitIndex < tokens.length; splitIndex += 1) {
     const qualifier = parseQualifier(qualifierIndex, tokens.slice(splitIndex));
@@ -89,11 +91,18 @@ function findPrefixMatches(gazetteer, { nameKeys, regionCodes, isQualifierExact 
   return scoreEntries(entries, regionCodes, PREFIX_WEIGHT);
 }
 
-function findTypoMatches({ nameIndex, majorNameIndex }, { nameKeys: [key], regionCodes }) {
-  const entries = getTypoValues(nameIndex, key);
-  if (key.length >= MIN_DOUBLE_TYPO_KEY_LENGTH)
-    entries.push(...getFuzzyValues(majorNameIndex, key, 2));
-  return scoreEntries(entries, regionCodes, TYPO_WEIGHT);
+// A correction is offered only if it is far more populous than every match spelled as typed.
+function findTypoMatches({ nameIndex, majorNameIndex }, interpretations, literalMatches) {
+  const minScore = Math.max(0, ...literalMatches.map(({ entry }) => entry.population));
+  if (minScore >= MAJOR_TOWN_POPULATION) return [];
+  const index = literalMatches.length > 0 ? majorNameIndex : nameIndex;
+  return interpretations.flatMap(({ nameKeys: [key], regionCodes }) => {
+    const entries = getTypoValues(index, key);
+    if (key.length >= MIN_DOUBLE_TYPO_KEY_LENGTH) {
+      entries.push(...getFuzzyValues(majorNameIndex, key, 2));
+    }
+    return scoreEntries(entries, regionCodes, TYPO_WEIGHT).filter(({ score }) => score > minScore);
+  });
 }
 
 function rankMatches(matches) {
@@ -104,22 +113,21 @@ function rankMatches(matches) {
 /** Returns the towns and regions that match `tokens`, best first. */
 export function searchNames(gazetteer, tokens) {
   if (COUNTRY_ONLY_KEYS.includes(tokens.join(''))) return [];
-  const interpretations = listInterpretations(gazetteer, tokens);
+  const hasNumber = tokens.some((token) => /^\d+$/.test(token));
+  const parseQualifier = hasNumber ? parseExactQualifier : parseApproximateQualifier;
+  const interpretations = listInterpretations(gazetteer, tokens, parseQualifier);
   const literalMatches = interpretations.flatMap((interpretation) => [
     ...findExactMatches(gazetteer, interpretation),
     ...findPrefixMatches(gazetteer, interpretation),
   ]);
-  // A correction is offered only if it is far more populous than everything spelled as typed.
-  const typoMatches = interpretations
-    .flatMap((interpretation) => findTypoMatches(gazetteer, interpretation))
-    .filter(({ score }) => literalMatches.every(({ entry }) => score > entry.population));
+  const typoMatches = hasNumber ? [] : findTypoMatches(gazetteer, interpretations, literalMatches);
   return rankMatches([...literalMatches, ...typoMatches]);
 }
 
 /** Returns the towns for which `tokens` is exactly a name followed by a region. */
 export function findQualifiedTowns(gazetteer, tokens) {
   return rankMatches(
-    listInterpretations(gazetteer, tokens)
+    listInterpretations(gazetteer, tokens, parseExactQualifier)
       .filter(
         ({ regionCodes, isQualifierExact }) =>
           isQualifierExact && regionCodes.size <= MAX_REGION_COUNT_PER_CODE,
