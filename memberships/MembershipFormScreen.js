@@ -13,15 +13,6 @@ import { useMembershipForm } from './hooks/useMembershipForm.js';
 import { useMembership } from './hooks/useMemberships.js';
 import { isResidenceProgram } from './rules/residencePrograms.js';
 
-const EXPIRY_TEXT = {
-  label: 'Expiry date',
-  hint: 'If your card shows only a month, choose its last day.',
-};
-const RENEWAL_EXPIRY_TEXT = {
-  label: 'New expiry date',
-  hint: 'Renew with your museum first, then check this date against your new card.',
-};
-
 export function MembershipFormScreen({ navigation, route: { params = {} } }) {
   const membership = useMembership(params.membershipId);
   const isEditing = membership !== undefined;
@@ -42,10 +33,7 @@ export function MembershipFormScreen({ navigation, route: { params = {} } }) {
 
   const expiryField = (
     <View ref={registerFields('expiry')}>
-      <ExpiryField
-        {...(isRenewal ? RENEWAL_EXPIRY_TEXT : EXPIRY_TEXT)}
-        minimumExpiry={minimumExpiry}
-      />
+      <ExpiryField isRenewal={isRenewal} minimumExpiry={minimumExpiry} />
     </View>
   );
 

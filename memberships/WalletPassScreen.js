@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { Banner } from '../common/components/Banner.js';
-import { useDevicePosition } from '../map/hooks/useLocation.js';
+import { useDevicePosition, useLocationStatus } from '../map/hooks/useLocation.js';
 import { refreshLocation } from '../map/stores/locationStore.js';
 import { useMuseums } from '../museums/hooks/useMuseums.js';
 import { ExpiryNotice } from './components/CardNotices.js';
@@ -31,11 +31,13 @@ function PrivacyNotice({ hasMuseums }) {
 function WalletPass({ membership }) {
   const museums = useMuseums();
   const position = useDevicePosition();
+  const isLocating = useLocationStatus() === 'locating' && !position;
   const { residence, now } = useCoverageContext();
   const passMuseums = useMemo(
     () => findPassMuseums({ museums, membership, position, residence, now }),
     [museums, membership, position, residence, now],
   );
+  const museumProps = { passMuseums, isLocating };
   const isValid = !isMembershipExpired(membership, now);
 
   useEffect(() => {
@@ -43,13 +45,11 @@ function WalletPass({ membership }) {
   }, []);
 
   return (
-    <FooterScreen
-      footer={isValid && <PassConfirmation membership={membership} passMuseums={passMuseums} />}
-    >
+    <FooterScreen footer={isValid && <PassConfirmation membership={membership} {...museumProps} />}>
       <PassPreview membership={membership} />
       <ExpiryNotice membership={membership} />
       {isValid && <PrivacyNotice hasMuseums={passMuseums.length > 0} />}
-      {isValid && <PassMuseumList passMuseums={passMuseums} />}
+      {isValid && <PassMuseumList {...museumProps} />}
     </FooterScreen>
   );
 }

@@ -90,7 +90,11 @@ export function HomeMuseumField() {
         onChangeText={changeName}
       />
       {museumField.value && (
-        <HomeMuseumMatch museumId={museumField.value.id} onReject={selectUnlisted} />
+        <HomeMuseumMatch
+          museumId={museumField.value.id}
+          typedName={name}
+          onReject={selectUnlisted}
+        />
       )}
       {hasSuggestions && (
         <HomeMuseumSuggestions

@@ -35,14 +35,16 @@ export function HomeMuseumSuggestions({ museums, onSelect, onSelectUnlisted }) {
 }
 
 /** Names the town of the matched museum, since an unlisted museum can have the same name. */
-export function HomeMuseumMatch({ museumId, onReject }) {
+export function HomeMuseumMatch({ museumId, typedName, onReject }) {
   const museum = useMuseum(museumId);
   if (!museum) return null;
+
+  const locality = formatLocality(museum);
   return (
     <View style={styles.match}>
       <Icon name="checkmark-circle" size={16} color={tones.positive.foreground} />
       <Text variant="secondary" aria-live="polite" style={styles.locality}>
-        {formatLocality(museum)}
+        {museum.name === typedName ? locality : `${museum.name}, ${locality}`}
       </Text>
       <TextButton label="Not this one" onPress={onReject} />
     </View>

@@ -30,7 +30,7 @@ const RETRYABLE_BANNERS = {
 };
 
 /** The button that sends the pass request, with the outcome of the last attempt. */
-export function PassConfirmation({ membership, passMuseums }) {
+export function PassConfirmation({ membership, passMuseums, isLocating }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { addToWallet, isAdding, outcome } = useAddToWallet(membership, passMuseums);
@@ -52,7 +52,7 @@ export function PassConfirmation({ membership, passMuseums }) {
         label="Create pass"
         icon="wallet"
         isBusy={isAdding}
-        disabled={!isOnline}
+        disabled={!isOnline || isLocating}
         onPress={addToWallet}
       />
     </>

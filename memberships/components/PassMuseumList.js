@@ -39,7 +39,6 @@ function EmptyPassNotice() {
       <Banner {...bannerProps} message="This card covers none of the museums Rotunda lists." />
     );
   }
-  if (locationStatus === 'locating') return <Skeleton label="Finding your location" rowCount={2} />;
 
   const isBlocked = locationStatus === 'denied' || locationStatus === 'servicesOff';
   return (
@@ -56,7 +55,8 @@ function EmptyPassNotice() {
 }
 
 /** Lists a result of `findPassMuseums`, or says why it is empty. */
-export function PassMuseumList({ passMuseums }) {
+export function PassMuseumList({ passMuseums, isLocating }) {
+  if (isLocating) return <Skeleton label="Finding your location" rowCount={2} />;
   if (passMuseums.length === 0) return <EmptyPassNotice />;
   return (
     <>

@@ -6,6 +6,11 @@ import { showToast } from '../../common/stores/toastStore.js';
 import { getCardPhotoPath, writeCardPhoto } from '../services/cardPhotos.js';
 import { updateMembership, useMembershipStore } from '../stores/membershipStore.js';
 
+const FAILURE_MESSAGES = {
+  camera: "That photo couldn't be added. Take it with your camera app, then choose Library.",
+  library: "That photo couldn't be added. Try another, or free some space on this phone.",
+};
+
 /** Adds, replaces and removes the photo whose file name is `membership[field]`. */
 export function useCardPhotoEditor(membership, field) {
   const { confirmAction, files, pickPhoto } = useServices();
@@ -29,7 +34,7 @@ export function useCardPhotoEditor(membership, field) {
       setIsCameraDenied(status === 'denied');
       if (status === 'picked') await replacePhoto(await writeCardPhoto(files, jpegBase64));
     } catch {
-      showToast("That photo couldn't be added. Try another, or free some space on this phone.");
+      showToast(FAILURE_MESSAGES[source]);
     }
   });
 

@@ -23,7 +23,11 @@ const EMPTY_CARD = {
 const localitySchema = pointSchema.partial().extend({ label: z.string().trim() });
 const homeMuseumSchema = pointSchema
   .partial()
-  .extend({ id: z.string(), locationPrecision: z.string().optional() });
+  .extend({
+    id: z.string(),
+    name: z.string().optional(),
+    locationPrecision: z.string().optional(),
+  });
 
 /** Validates the town and the residence only while the form shows them. */
 function checkLocalities({ homeMuseumName, homeMuseum, homeTown, programs, residence }, context) {
@@ -73,7 +77,9 @@ export function getMembershipFields(values) {
   const homeFields = values.homeMuseum
     ? getListedHomeFields(values.homeMuseum)
     : getUnlistedHomeFields(values.homeTown);
-  return { ...cardSchema.parse(values), ...homeFields };
+  // A name typed in full is stored as the dataset spells it, like one that was picked.
+  const homeMuseumName = values.homeMuseum?.name ?? values.homeMuseumName;
+  return { ...cardSchema.parse(values), homeMuseumName, ...homeFields };
 }
 
 /** Returns the settings changes for validated form `values`. A hidden residence field has none. */
