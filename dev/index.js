@@ -7,6 +7,11 @@ import { installSimulatedLocation } from './frame/simulatedLocation.js';
 import { createPreviewServices } from './services.js';
 
 const MIN_DESKTOP_WIDTH = 760;
+// A native stack keeps the layout of covered screens; the web stack collapses them, which moves sheets.
+const COVERED_SCREEN_CSS = `[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}`;
 
 installSimulatedLocation();
 const servicesPromise = createPreviewServices();
@@ -18,6 +23,7 @@ function PreviewApp() {
 function Preview() {
   return (
     <Suspense>
+      <style>{COVERED_SCREEN_CSS}</style>
       <PreviewApp />
       <FakeDialog />
     </Suspense>
