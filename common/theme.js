@@ -61,7 +61,7 @@ export const membershipCardColors = {
     ['#4D7C0F', '#14532D'],
   ],
   expiredGradient: ['#4B5563', '#1F2937'],
-  label: 'rgba(255, 255, 255, 0.88)',
+  label: 'rgba(255, 255, 255, 0.94)',
   chip: 'rgba(0, 0, 0, 0.24)',
   watermark: 'rgba(255, 255, 255, 0.1)',
 };
