@@ -68,7 +68,11 @@ export async function expectNoAccessibilityViolations(page) {
 /** Writes screenshots/<viewport width>/<name>.png once animations and images have finished. */
 export async function captureScreen(page, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      (image) => image.complete || !image.checkVisibility({ visibilityProperty: true }),
+    ),
+  );
   await page.screenshot({
     path: `screenshots/${page.viewportSize().width}/${name}.png`,
     animations: 'disabled',
