@@ -23,7 +23,7 @@ export function CorridorHeader({
   onToggleExpanded,
   onLayout,
 }) {
-  const title = `${formatCount(museumCount, 'museum')} on the way`;
+  const title = `${museumCount > 0 ? formatCount(museumCount, 'museum') : 'None found'} on the way`;
   const summary = formatRouteSummary(trip, useUnits());
   return (
     <View style={styles.header} onLayout={onLayout}>

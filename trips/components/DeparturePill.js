@@ -3,6 +3,7 @@ import { ListGroup } from '../../common/components/ListGroup.js';
 import { ListRow } from '../../common/components/ListRow.js';
 import { Pill } from '../../common/components/Pill.js';
 import { Sheet } from '../../common/components/Sheet.js';
+import { Text } from '../../common/components/Text.js';
 import { useNow } from '../../common/hooks/useClock.js';
 import { useServices } from '../../common/hooks/useServices.js';
 import { showToast } from '../../common/stores/toastStore.js';
@@ -12,12 +13,14 @@ import { setDeparture } from '../stores/tripStore.js';
 import { OptionRow } from './OptionRow.js';
 
 const TITLE = 'When do you leave?';
+const TIME_ZONE_NOTE = "You leave by your phone's clock. Arrivals are in each museum's local time.";
 
 export function DeparturePill({ tripId, departureDate }) {
   const { DatePicker } = useServices();
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isLeavingNow = departureDate <= now;
   const label = formatDeparture(departureDate, now);
 
   function selectDeparture(date) {
@@ -37,6 +40,7 @@ export function DeparturePill({ tripId, departureDate }) {
       <Pill
         label={label}
         aria-label={`Departure: ${label}`}
+        icon={isLeavingNow ? 'time-outline' : undefined}
         trailingIcon="chevron-down"
         onPress={() => setIsSheetOpen(true)}
       />
@@ -45,7 +49,7 @@ export function DeparturePill({ tripId, departureDate }) {
           <ListGroup>
             <OptionRow
               title="Leave now"
-              isSelected={departureDate <= now}
+              isSelected={isLeavingNow}
               onPress={() => selectDeparture(now)}
             />
             {getDeparturePresets(now).map(({ title, date }) => (
@@ -59,6 +63,7 @@ export function DeparturePill({ tripId, departureDate }) {
             ))}
             <ListRow title="Choose a date and time" onPress={openPicker} />
           </ListGroup>
+          <Text variant="secondary">{TIME_ZONE_NOTE}</Text>
         </Sheet>
       )}
       {isPickerOpen && (

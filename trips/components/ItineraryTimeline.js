@@ -60,10 +60,11 @@ export function ItineraryTimeline({ trip, plan, stopActions }) {
       />
       {stops.map((stop, index) => {
         const isFinal = !destination && index === stops.length - 1;
+        const pin = <MapPin coverageStatus={stop.coverageStatus} label={String(index + 1)} />;
         return (
           <Fragment key={stop.museum.id}>
             <LegRow leg={stop.leg} from={origins[index]} to={stop.museum} />
-            <TimelineRow marker={<MapPin coverageStatus={stop.coverageStatus} />} isLast={isFinal}>
+            <TimelineRow marker={pin} isLast={isFinal}>
               <StopCard stop={stop} isFinal={isFinal} stopActions={stopActions} />
             </TimelineRow>
           </Fragment>

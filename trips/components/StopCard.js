@@ -17,6 +17,10 @@ import { ArrivalSummary } from './ArrivalSummary.js';
 
 const VISIT_STEP_MINUTES = 30;
 
+function formatWaitOption({ date, time }) {
+  return `Go when it opens, ${formatDate(date, 'EEE')} ${formatClockTime(time)}`;
+}
+
 function VisitStepper({ museumName, visitMinutes, onChange }) {
   return (
     <View style={[styles.control, styles.stepper]}>
@@ -98,7 +102,7 @@ export function StopCard({ stop, isFinal, stopActions }) {
       </View>
       {nextOpening && (
         <StopCheckbox
-          label={`Wait until ${formatDate(nextOpening.date, 'EEE')} ${formatClockTime(nextOpening.time)} opening`}
+          label={formatWaitOption(nextOpening)}
           isChecked={item.waitsForOpening}
           onChange={(waitsForOpening) => updateItem({ waitsForOpening })}
         />

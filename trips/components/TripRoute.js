@@ -73,6 +73,7 @@ export function TripRoute({ planner }) {
         ref={sheetRef}
         index={HALF_INDEX}
         snapPoints={snapPoints}
+        animateOnMount={false}
         enableDynamicSizing={false}
         onChange={setSheetIndex}
       >

@@ -1,5 +1,6 @@
 import { isCoveredStatus } from '../../memberships/rules/coverage.js';
 import { findMuseumById } from '../../museums/rules/lookup.js';
+import { isOpenStatus } from '../../museums/rules/museumItems.js';
 import { evaluateArrival } from './arrival.js';
 import { compareRouteOrder, findCorridorMuseums } from './corridor.js';
 import { getDepartureDate, scheduleTrip } from './schedule.js';
@@ -46,7 +47,7 @@ export function filterEntries(entries, { isCoveredOnly, isOpenOnly }) {
   return entries.filter(({ item, coverageStatus, openStatus }) => {
     if (item) return true;
     if (isCoveredOnly && !isCoveredStatus(coverageStatus)) return false;
-    return !isOpenOnly || openStatus.status === 'open' || openStatus.status === 'holiday';
+    return !isOpenOnly || isOpenStatus(openStatus.status);
   });
 }
 

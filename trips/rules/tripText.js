@@ -68,7 +68,7 @@ export function getDeviceDateTime(instant) {
 }
 
 export function formatDeparture(departureDate, now) {
-  if (departureDate <= now) return 'Leave now';
+  if (departureDate <= now) return 'Now';
   const time = formatRelativeTime(getDeviceDateTime(departureDate), now);
   return getDeviceDate(departureDate) === getDeviceDate(now) ? `Today ${time}` : time;
 }
