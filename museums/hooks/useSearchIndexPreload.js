@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
-import { extendSearchIndex } from '../rules/searchIndex.js';
+import { extendSearchIndex, INDEX_CHUNK_SIZE } from '../rules/searchIndex.js';
 import { useMuseums } from './useMuseums.js';
-
-const CHUNK_MUSEUM_COUNT = 50;
 
 /** Builds the search index in chunks between frames, so that the first keystroke need not. */
 export function useSearchIndexPreload() {
@@ -10,7 +8,7 @@ export function useSearchIndexPreload() {
 
   useEffect(() => {
     let timeoutId = setTimeout(function indexNextChunk() {
-      const isComplete = extendSearchIndex(museums, CHUNK_MUSEUM_COUNT);
+      const isComplete = extendSearchIndex(museums, INDEX_CHUNK_SIZE);
       if (!isComplete) timeoutId = setTimeout(indexNextChunk);
     });
     return () => clearTimeout(timeoutId);

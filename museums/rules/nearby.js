@@ -1,8 +1,8 @@
 import { convertKmToUnits, formatCount } from '../../common/rules/format.js';
-import { getRegionForPoints } from '../../map/rules/region.js';
+import { getRegionAround, getRegionForPoints } from '../../map/rules/region.js';
 
 const SUMMARY_RADII_BY_UNITS = { mi: [25, 50, 100, 250], km: [40, 80, 160, 400] };
-const FRAMED_MUSEUM_COUNT = 8;
+const FRAMED_MUSEUM_COUNT = 12;
 const MIN_FRAME_RADIUS_KM = 25;
 const MAX_FRAME_DISTANCE_RATIO = 2;
 
@@ -23,9 +23,10 @@ export function summarizeNearby(items, { hasMembership, units }) {
 
 /** Returns the map region of `origin` and its nearest `items`, omitting distant outliers. */
 export function getNearbyRegion(items, origin) {
+  if (items.length === 0) return getRegionAround(origin, MIN_FRAME_RADIUS_KM);
+
   const nearestItems = items.slice(0, FRAMED_MUSEUM_COUNT);
-  const nearestDistanceKm = nearestItems[0]?.distanceKm ?? 0;
-  const radiusKm = Math.max(MIN_FRAME_RADIUS_KM, nearestDistanceKm * MAX_FRAME_DISTANCE_RATIO);
+  const radiusKm = Math.max(MIN_FRAME_RADIUS_KM, items[0].distanceKm * MAX_FRAME_DISTANCE_RATIO);
   const framedItems = nearestItems.filter(({ distanceKm }) => distanceKm <= radiusKm);
   return getRegionForPoints([origin, ...framedItems.map(({ museum }) => museum)]);
 }

@@ -4,6 +4,7 @@ import {
   createPhrase,
   delimitWords,
   getTranspositions,
+  getWordSplits,
   MIN_ACRONYM_LENGTH,
   removeStopWords,
   splitWords,
@@ -28,19 +29,17 @@ function createTermQuery(term) {
 function createTypoQuery(term) {
   if (term.length < MIN_ONE_EDIT_LENGTH) return createTermQuery(term);
   const fuzzyQuery = { queries: [term], fuzzy: term.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1 };
+  const splitQueries = getWordSplits(term).map((queries) => ({
+    combineWith: 'AND',
+    queries,
+    prefix: false,
+  }));
   return {
     combineWith: 'OR',
-    queries: [fuzzyQuery, ...getTranspositions(term)],
+    queries: [fuzzyQuery, ...getTranspositions(term), ...splitQueries],
     fields: WORD_FIELDS,
     prefix: true,
   };
-}
-
-function findIndexMatches(miniSearch, terms) {
-  const runQuery = (queries) =>
-    miniSearch.search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS });
-  const exactMatches = runQuery(terms.map(createTermQuery));
-  return exactMatches.length > 0 ? exactMatches : runQuery(terms.map(createTypoQuery));
 }
 
 function createPrefixPredicate(term) {
@@ -60,14 +59,18 @@ function findMatches({ miniSearch, documents }, terms) {
     if (documents.filter(hasPrefix).length > MAX_SELECTIVE_MATCH_COUNT) predicates.push(hasPrefix);
     else selectiveTerms.push(term);
   }
-  const candidates =
-    selectiveTerms.length > 0
-      ? findIndexMatches(miniSearch, selectiveTerms)
-      : documents.map(({ id }) => ({ id, score: 1 }));
-  return predicates.reduce(
-    (matches, hasPrefix) => matches.filter(({ id }) => hasPrefix(documents[id])),
-    candidates,
-  );
+  const filterMatches = (candidates) =>
+    predicates.reduce(
+      (matches, hasPrefix) => matches.filter(({ id }) => hasPrefix(documents[id])),
+      candidates,
+    );
+  if (selectiveTerms.length === 0)
+    return filterMatches(documents).map(({ id }) => ({ id, score: 1 }));
+
+  const runQueries = (queries) =>
+    filterMatches(miniSearch.search({ combineWith: 'AND', queries }, { boost: FIELD_BOOSTS }));
+  const exactMatches = runQueries(selectiveTerms.map(createTermQuery));
+  return exactMatches.length > 0 ? exactMatches : runQueries(selectiveTerms.map(createTypoQuery));
 }
 
 function getPhraseBoost({ phrases }, phrase) {

@@ -10,6 +10,7 @@ import {
   splitWords,
 } from './searchTerms.js';
 
+export const INDEX_CHUNK_SIZE = 40;
 export const WORD_FIELDS = ['name', 'otherNames', 'locality'];
 export const ALL_FIELDS = [...WORD_FIELDS, 'contractions'];
 

@@ -13,6 +13,7 @@ const SYNONYMS_BY_WORD = new Map(
   SYNONYM_GROUPS.flatMap((group) => group.map((word) => [word, group])),
 );
 const PLURAL_SUFFIX_PATTERN = /([a-z]{2}[a-rt-z])s\b/g;
+const MIN_SPLIT_LENGTH = 2;
 const MAX_PARTICLE_LENGTH = 3;
 const DOTTED_INITIAL_PATTERN = /\b(\w)\.(?=\w\b)/g;
 
@@ -70,4 +71,12 @@ export function getTranspositions(word) {
     { length: word.length - 1 },
     (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
   );
+}
+
+/** Returns each `[head, tail]` that `word` could be with a missing space. */
+export function getWordSplits(word) {
+  return Array.from({ length: word.length - 2 * MIN_SPLIT_LENGTH + 1 }, (_, index) => {
+    const headLength = MIN_SPLIT_LENGTH + index;
+    return splitWords(`${word.slice(0, headLength)} ${word.slice(headLength)}`);
+  });
 }

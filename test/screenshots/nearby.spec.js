@@ -52,6 +52,7 @@ test('denied location and no membership', async ({ page }) => {
   await page.getByLabel('Enter a place').fill('Springf');
   await captureScreen(page, 'nearby-denied-offline');
   await setOffline(page, false);
+  await page.getByLabel('Enter a place').fill('Springfi');
   await page.getByRole('button', { name: 'Springfield, IL' }).waitFor();
   await captureScreen(page, 'nearby-place-suggestions');
   await page.getByRole('button', { name: 'Springfield, IL' }).click();

@@ -31,7 +31,7 @@ test('every state', async ({ page }) => {
   await captureScreen(page, 'search-loading');
   await page.route('**/geocode?q=Sedona', (route) => route.abort());
   await field.fill('Sedona');
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await page.getByText('Retry').waitFor();
   await captureScreen(page, 'search-error');
 
   await setOffline(page, true);

@@ -9,7 +9,7 @@ const BANNERS_BY_ISSUE = {
   denied: {
     icon: 'navigate-outline',
     title: 'Location access is off',
-    message: 'Enter a place below, or let Rotunda use your location.',
+    message: 'Enter a place below, or allow location access.',
   },
   servicesOff: {
     icon: 'navigate-outline',

@@ -20,12 +20,14 @@ export function NearbyFilterPills({ filterState, style }) {
         />
       ) : (
         <Pill
+          icon="checkmark-circle-outline"
           label="Covered only"
           isSelected={filters.isCoveredOnly}
           onPress={() => toggleFilter('isCoveredOnly')}
         />
       )}
       <Pill
+        icon="time-outline"
         label="Open now"
         isSelected={filters.isOpenNow}
         onPress={() => toggleFilter('isOpenNow')}

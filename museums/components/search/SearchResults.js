@@ -11,8 +11,8 @@ import { useChosenPlace } from '../../../map/hooks/useLocation.js';
 import { useSearchResults } from '../../hooks/useSearchResults.js';
 import { MuseumList } from '../MuseumList.js';
 
-// Keeps the Places section on the first screen of results.
-const COLLAPSED_ROW_COUNT = 3;
+// Keeps the Places section above the keyboard.
+const COLLAPSED_ROW_COUNT = 2;
 
 function MuseumsHeader({ museumCount, onExpand }) {
   const chosenPlace = useChosenPlace();

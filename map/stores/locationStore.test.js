@@ -1,0 +1,96 @@
+import { fakeLocationModule, setFakeLocation } from '../../test/support/fakeLocation.js';
+import { CHICAGO, DENVER } from '../../test/support/fixtures.js';
+import { choosePlace, refreshLocation, useLocationStore } from './locationStore.js';
+
+// Babel copies the exports of a module without `__esModule`, which would bypass the spies below.
+jest.mock('expo-location', () =>
+  Object.assign(require('../../test/support/fakeLocation.js').fakeLocationModule, {
+    __esModule: true,
+  }),
+);
+
+function refreshFrom(location, options) {
+  setFakeLocation(location);
+  return refreshLocation(options);
+}
+
+/** Starts a refresh whose position request never settles. */
+async function startStalledRefresh() {
+  jest
+    .spyOn(fakeLocationModule, 'getCurrentPositionAsync')
+    .mockReturnValueOnce(new Promise(() => {}));
+  refreshFrom(CHICAGO);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useLocationStore.setState(useLocationStore.getInitialState());
+});
+
+test.each([
+  ['prompt', false, 'notAsked'],
+  ['prompt', true, 'granted'],
+  ['refused', true, 'denied'],
+  ['servicesOff', true, 'servicesOff'],
+  ['timedOut', false, 'timedOut'],
+])(
+  'device state %s with shouldAsk %s gives status %s',
+  async (state, shouldAsk, expectedStatus) => {
+    await refreshFrom({ ...CHICAGO, state }, { shouldAsk });
+
+    expect(useLocationStore.getState().status).toBe(expectedStatus);
+  },
+);
+
+test('uses the cached position while locating', async () => {
+  jest
+    .spyOn(fakeLocationModule, 'getLastKnownPositionAsync')
+    .mockResolvedValueOnce({ coords: { latitude: DENVER.lat, longitude: DENVER.lon } });
+
+  await startStalledRefresh();
+
+  expect(useLocationStore.getState()).toMatchObject({ status: 'locating', position: DENVER });
+});
+
+test('times out after 15 seconds', async () => {
+  await startStalledRefresh();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(useLocationStore.getState().status).toBe('timedOut');
+});
+
+test('keeps the previous position after a failure but does not return it as new', async () => {
+  await refreshFrom(CHICAGO);
+
+  const result = await refreshFrom({ state: 'timedOut' });
+
+  expect(result).toEqual({ status: 'timedOut' });
+  expect(useLocationStore.getState().position).toMatchObject(CHICAGO);
+});
+
+test('discards the position when the permission is revoked', async () => {
+  await refreshFrom(CHICAGO);
+
+  await refreshFrom({ state: 'denied' });
+
+  expect(useLocationStore.getState().position).toBeNull();
+});
+
+test('ignores the result of a superseded refresh', async () => {
+  await startStalledRefresh();
+  await refreshFrom(DENVER);
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(useLocationStore.getState()).toMatchObject({ status: 'granted', position: DENVER });
+});
+
+test('keeps the chosen place across a refresh', async () => {
+  choosePlace({ label: 'Denver, CO', ...DENVER });
+
+  await refreshFrom(CHICAGO);
+
+  expect(useLocationStore.getState().chosenPlace.label).toBe('Denver, CO');
+});

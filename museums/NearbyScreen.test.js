@@ -1,0 +1,295 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import * as WebBrowser from 'expo-web-browser';
+import { BackHandler, Linking, Platform } from 'react-native';
+import { openTab } from '../common/services/navigation.js';
+import { useMembershipStore } from '../memberships/stores/membershipStore.js';
+import { setFakeLocation } from '../test/support/fakeLocation.js';
+import {
+  CHICAGO,
+  createHours,
+  createMembership,
+  createMuseum,
+  DENVER,
+  moveNorth,
+} from '../test/support/fixtures.js';
+import { DENVER_PLACE, enterSearchText, getRowNames } from '../test/support/museumLists.js';
+import {
+  advanceTime,
+  backend,
+  pressControl,
+  renderApp,
+  setAppState,
+} from '../test/support/renderApp.js';
+import { createListEntry } from '../test/support/visitFixtures.js';
+import { useVisitStore } from '../visits/stores/visitStore.js';
+import { CategoryTile } from './components/CategoryTile.js';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+// Every render of a row renders its tile, so the mock's calls identify the rows that rendered.
+jest.mock('./components/CategoryTile.js', () => ({ CategoryTile: jest.fn(() => null) }));
+
+const MUSEUMS = [
+  createMuseum({
+    id: 'peak',
+    name: 'Peak Hall',
+    category: 'science',
+    programs: ['ASTC'],
+    ...DENVER,
+  }),
+  createMuseum({
+    id: 'rose',
+    name: 'Rose Garden',
+    category: 'garden',
+    programs: ['AHS'],
+    hours: createHours(),
+    ...moveNorth(CHICAGO, 12),
+  }),
+  createMuseum({
+    programs: ['NARM', 'ROAM'],
+    hours: createHours({ close: '12:02' }),
+    ...moveNorth(CHICAGO, 1),
+  }),
+];
+const MEMBERSHIPS = [
+  createMembership(),
+  createMembership({ id: 'science-card', programs: ['ASTC'], homeMuseumName: 'Orbit Center' }),
+];
+const NAMES_FROM_CHICAGO = ['Lakeside Gallery', 'Rose Garden', 'Peak Hall'];
+
+function renderNearby({ memberships = MEMBERSHIPS, ...options } = {}) {
+  return renderApp({ museums: MUSEUMS, states: { memberships: { memberships } }, ...options });
+}
+
+async function chooseDenver() {
+  backend.onGet('/geocode').reply(200, [DENVER_PLACE]);
+  await enterSearchText('Enter a place', 'denv');
+  await pressControl('Denver, CO');
+}
+
+async function showScienceCard() {
+  await act(async () => openTab('Nearby', { membershipId: 'science-card' }));
+  await advanceTime();
+}
+
+async function searchMapAround(center) {
+  const region = { ...center, latDelta: 1, lonDelta: 1 };
+  fireEvent(screen.getByTestId('base-map'), 'regionChange', region, { isGesture: true });
+  await pressControl('Search this area');
+}
+
+describe('location', () => {
+  test('acceptance check 1: a denied location shows no list until a place is entered', async () => {
+    await renderNearby({ memberships: [], location: { state: 'refused' } });
+    await pressControl('Use my location');
+
+    expect(screen.getByText('Location access is off')).toBeOnTheScreen();
+    expect(getRowNames()).toEqual([]);
+
+    await chooseDenver();
+
+    expect(getRowNames()[0]).toBe('Peak Hall');
+  });
+
+  test('acceptance check 2: rows are in ascending distance with program chips', async () => {
+    await renderNearby();
+
+    const rowTexts = screen.getAllByTestId('museum-row').map((row) =>
+      within(row)
+        .getAllByText(/^[A-Z]{3,4}$| mi$/)
+        .map(({ props }) => props.children),
+    );
+
+    expect(rowTexts).toEqual([
+      ['0.6 mi', 'NARM', 'ROAM'],
+      ['7.5 mi', 'AHS'],
+      ['919 mi', 'ASTC'],
+    ]);
+  });
+
+  test.each([
+    ['Location access is off', { state: 'denied' }],
+    ['Your location is approximate', { ...CHICAGO, accuracyM: 3000 }],
+  ])('"%s" has the place field and opens the settings', async (title, location) => {
+    const services = await renderNearby({ location });
+
+    await pressControl('Open phone settings');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Enter a place')).toBeOnTheScreen();
+    expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('with location services off, only Android opens the device-wide setting', async () => {
+    const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+    const { openSystemSettings } = await renderNearby({ location: { state: 'servicesOff' } });
+
+    await pressControl('Open phone settings');
+
+    expect(Platform.select({ android: sendIntent, ios: openSystemSettings })).toHaveBeenCalled();
+  });
+
+  test('retries after a timeout', async () => {
+    await renderNearby({ location: { state: 'timedOut' } });
+    setFakeLocation(CHICAGO);
+
+    await pressControl('Try again');
+
+    expect(getRowNames()).toEqual(NAMES_FROM_CHICAGO);
+  });
+
+  test('a failed pull to refresh keeps the list and says that it is outdated', async () => {
+    await renderNearby();
+    setFakeLocation({ state: 'timedOut' });
+
+    await act(() => screen.getByTestId('museum-list').props.refreshControl.props.onRefresh());
+
+    expect(screen.getByText("Couldn't update your location")).toBeOnTheScreen();
+    expect(getRowNames()).toEqual(NAMES_FROM_CHICAGO);
+  });
+
+  test('keeps the typed place when a position arrives', async () => {
+    await renderNearby({ location: { state: 'timedOut' } });
+    fireEvent(screen.getByLabelText('Enter a place'), 'focus');
+    await enterSearchText('Enter a place', 'D');
+
+    setFakeLocation(CHICAGO);
+    await setAppState('active');
+
+    expect(screen.getByLabelText('Enter a place')).toHaveDisplayValue('D');
+  });
+
+  test('returns from a chosen place to the current location', async () => {
+    await renderNearby();
+    await pressControl('Current location, 1 covered within 25 mi. Change place');
+    await chooseDenver();
+    expect(getRowNames()[0]).toBe('Peak Hall');
+
+    await pressControl('Back to current location');
+
+    expect(getRowNames()).toEqual(NAMES_FROM_CHICAGO);
+  });
+});
+
+describe('filters', () => {
+  test('an empty result links to the directories and can clear the filters', async () => {
+    await renderNearby();
+    await pressControl('Covered only', 'checkbox');
+    await pressControl('AHS', 'checkbox');
+
+    await pressControl('AHS directory', 'link');
+    await pressControl('Clear filters');
+
+    expect(WebBrowser.openBrowserAsync.mock.lastCall[0]).toBe('https://ahsgardening.org/');
+    expect(getRowNames()).toEqual(NAMES_FROM_CHICAGO);
+  });
+
+  test('"Open now" drops a museum when it closes', async () => {
+    await renderNearby();
+    await pressControl('Open now', 'checkbox');
+    expect(getRowNames()).toEqual(['Lakeside Gallery', 'Rose Garden']);
+
+    await advanceTime(120_000);
+
+    expect(getRowNames()).toEqual(['Rose Garden']);
+  });
+
+  test.each([
+    ['Add a membership first', []],
+    ['Your Foothills Museum card has expired', [createMembership({ expiry: '2027-01-07' })]],
+  ])('"Covered only" explains an empty list with "%s"', async (title, memberships) => {
+    await renderNearby({ memberships });
+
+    await pressControl('Covered only', 'checkbox');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  test('membershipId shows one card until its pill is removed', async () => {
+    await renderNearby();
+    await showScienceCard();
+    expect(getRowNames()).toEqual(['Peak Hall']);
+
+    await pressControl('Only your Orbit Center card', 'checkbox');
+
+    expect(getRowNames()).toEqual(NAMES_FROM_CHICAGO);
+  });
+
+  test('deleting the card drops its filter', async () => {
+    await renderNearby();
+    await showScienceCard();
+
+    await act(async () => useMembershipStore.setState({ memberships: [MEMBERSHIPS[0]] }));
+
+    expect(getRowNames()).toEqual(NAMES_FROM_CHICAGO);
+  });
+});
+
+describe('map', () => {
+  test('shares its filters with the list', async () => {
+    await renderNearby();
+    await pressControl('Show map');
+
+    await pressControl('AHS', 'checkbox');
+    expect(screen.getAllByRole('button', { name: /map pin/ })).toHaveLength(1);
+    await pressControl('Show list');
+
+    expect(getRowNames()).toEqual(['Rose Garden']);
+  });
+
+  test('a pin moves its museum to the top of the sheet', async () => {
+    await renderNearby();
+    await pressControl('Show map');
+
+    await pressControl(/^Rose Garden.*map pin/);
+
+    expect(getRowNames()).toEqual(['Rose Garden', 'Lakeside Gallery', 'Peak Hall']);
+  });
+
+  test('"Search this area" lists the visible museums until the map is recentered', async () => {
+    await renderNearby();
+    await pressControl('Show map');
+
+    await searchMapAround(DENVER);
+    expect(getRowNames()).toEqual(['Peak Hall']);
+    await pressControl('Recentre map');
+
+    expect(getRowNames()).toEqual(NAMES_FROM_CHICAGO);
+    expect(screen.queryByText('Search this area')).toBeNull();
+  });
+
+  if (Platform.OS === 'android') {
+    test('the back action returns to the list', async () => {
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderNearby();
+      await pressControl('Show map');
+
+      await act(async () => addEventListener.mock.lastCall[1]());
+
+      expect(screen.getByRole('button', { name: 'Show map' })).toBeOnTheScreen();
+    });
+  }
+});
+
+describe('rendering', () => {
+  const getRenderedCategories = () => CategoryTile.mock.calls.map(([{ category }]) => category);
+
+  test('a clock tick renders only the rows whose text changes', async () => {
+    await renderNearby();
+    CategoryTile.mockClear();
+
+    await advanceTime(60_000);
+    expect(getRenderedCategories()).toEqual([]);
+    await advanceTime(60_000);
+
+    expect(getRenderedCategories()).toEqual(['art']);
+  });
+
+  test('a bookmark renders no row', async () => {
+    await renderNearby();
+    CategoryTile.mockClear();
+
+    await act(async () => useVisitStore.setState({ listEntries: [createListEntry()] }));
+
+    expect(getRenderedCategories()).toEqual([]);
+  });
+});
