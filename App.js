@@ -20,7 +20,10 @@ import { colors } from './common/theme.js';
 import { useIntentSync } from './intents/hooks/useIntentSync.js';
 import { refreshLocation } from './map/stores/locationStore.js';
 import { useMembershipMaintenance } from './memberships/hooks/useMembershipMaintenance.js';
+import { loadDownloadedDataset } from './museums/hooks/datasetActions.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
+import { useBackupCleanup } from './settings/hooks/useBackupCleanup.js';
+import { useStorageFaultToast } from './settings/hooks/useStorageFaultToast.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -35,6 +38,8 @@ function SessionEffects() {
   useEffect(() => watchConnection(), []);
   useMembershipMaintenance();
   useIntentSync();
+  useStorageFaultToast();
+  useBackupCleanup();
   return null;
 }
 
@@ -51,11 +56,13 @@ export function App({ services }) {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    Promise.allSettled([loadStores(), loadIconFont()]).then(() => {
-      setIsLoaded(true);
-      SplashScreen.hide();
-    });
-  }, []);
+    Promise.allSettled([loadStores(), loadDownloadedDataset(services.files), loadIconFont()]).then(
+      () => {
+        setIsLoaded(true);
+        SplashScreen.hide();
+      },
+    );
+  }, [services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

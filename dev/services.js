@@ -3,6 +3,7 @@ import { setFullBrightness } from './fakes/fakeBrightness.js';
 import { FakeDatePicker } from './fakes/FakeDatePicker.js';
 import { confirmAction, shareText } from './fakes/FakeDialog.js';
 import { createFakeFiles } from './fakes/fakeFiles.js';
+import { fileTransfer } from './fakes/fakeFileTransfer.js';
 import { pickPhoto } from './fakes/fakePhotos.js';
 import { addPassToWallet } from './fakes/fakeWallet.js';
 import { FakeMapView } from './map/FakeMapView.js';
@@ -28,6 +29,7 @@ export async function createPreviewServices() {
     pickPhoto,
     setFullBrightness,
     addPassToWallet,
+    fileTransfer,
     openSystemSettings,
     shareText,
   };

@@ -8,6 +8,7 @@ import { MembershipFormScreen } from '../memberships/MembershipFormScreen.js';
 import { WalletPassScreen } from '../memberships/WalletPassScreen.js';
 import { MuseumDetailScreen } from '../museums/MuseumDetailScreen.js';
 import { ReportScreen } from '../museums/ReportScreen.js';
+import { StorageFaultLayout } from '../settings/components/StorageFaultLayout.js';
 import { CreditsScreen } from '../settings/CreditsScreen.js';
 import { PrivacyScreen } from '../settings/PrivacyScreen.js';
 import { ResidenceScreen } from '../settings/ResidenceScreen.js';
@@ -50,7 +51,12 @@ export function RootNavigator() {
   const hasCompletedFirstRun = useSettingsStore((state) => state.hasCompletedFirstRun);
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
-      <Stack.Navigator initialRouteName={hasCompletedFirstRun ? 'Tabs' : 'FirstRun'}>
+      <Stack.Navigator
+        initialRouteName={hasCompletedFirstRun ? 'Tabs' : 'FirstRun'}
+        screenLayout={({ options, children }) => (
+          <StorageFaultLayout options={options}>{children}</StorageFaultLayout>
+        )}
+      >
         {ROUTES.map(([name, component, options]) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}

@@ -4,6 +4,7 @@ import { setFullBrightness } from './brightness.js';
 import { DatePicker } from './DatePicker.js';
 import { confirmAction } from './dialogs.js';
 import { files } from './files.js';
+import { fileTransfer } from './fileTransfer.js';
 import { intentBridge } from './intentBridge.js';
 import { NativeMapView } from './map/NativeMapView.js';
 import { pickPhoto } from './photos.js';
@@ -15,6 +16,7 @@ export const deviceServices = {
   DatePicker,
   confirmAction,
   files,
+  fileTransfer,
   intentBridge,
   addPassToWallet,
   setFullBrightness,

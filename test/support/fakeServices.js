@@ -17,6 +17,11 @@ export function createFakeServices(overrides = {}) {
     pickPhoto: jest.fn(async () => ({ status: 'canceled' })),
     setFullBrightness: jest.fn(async () => {}),
     addPassToWallet: jest.fn(async () => 'added'),
+    fileTransfer: {
+      shareJsonFile: jest.fn(async () => {}),
+      pickJsonFile: jest.fn(async () => ({ status: 'canceled' })),
+      deleteCachedFiles: jest.fn(async () => {}),
+    },
     openSystemSettings: jest.fn(),
     shareText: jest.fn(async () => {}),
     ...overrides,

@@ -17,7 +17,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => require('node:crypto').hash(algorithm, text),
+  randomUUID: require('node:crypto').randomUUID,
+}));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ measurementSystem: 'us', regionCode: 'US' }],
 }));
