@@ -43,7 +43,7 @@ function hasSameEndpoints(first, second) {
   );
 }
 
-function findDuplicateTrip(trips, trip) {
+export function findDuplicateTrip(trips, trip) {
   return trips.find((candidate) => candidate.id === trip.id || hasSameEndpoints(candidate, trip));
 }
 
