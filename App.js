@@ -22,8 +22,10 @@ import { refreshLocation } from './map/stores/locationStore.js';
 import { useMembershipMaintenance } from './memberships/hooks/useMembershipMaintenance.js';
 import { loadDownloadedDataset } from './museums/hooks/datasetActions.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
+import { useLauncherShortcuts } from './navigation/useLauncherShortcuts.js';
 import { useBackupCleanup } from './settings/hooks/useBackupCleanup.js';
 import { useStorageFaultToast } from './settings/hooks/useStorageFaultToast.js';
+import { useWidgetSync } from './widget/hooks/useWidgetSync.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -40,6 +42,8 @@ function SessionEffects() {
   useIntentSync();
   useStorageFaultToast();
   useBackupCleanup();
+  useWidgetSync();
+  useLauncherShortcuts();
   return null;
 }
 

@@ -6,6 +6,7 @@ import { createFakeFiles } from './fakes/fakeFiles.js';
 import { fileTransfer } from './fakes/fakeFileTransfer.js';
 import { pickPhoto } from './fakes/fakePhotos.js';
 import { addPassToWallet } from './fakes/fakeWallet.js';
+import { updateWidget } from './fakes/fakeWidget.js';
 import { FakeMapView } from './map/FakeMapView.js';
 
 const FILES_KEY = 'files';
@@ -30,6 +31,7 @@ export async function createPreviewServices() {
     setFullBrightness,
     addPassToWallet,
     fileTransfer,
+    updateWidget,
     openSystemSettings,
     shareText,
   };

@@ -9,6 +9,7 @@ import { intentBridge } from './intentBridge.js';
 import { NativeMapView } from './map/NativeMapView.js';
 import { pickPhoto } from './photos.js';
 import { addPassToWallet } from './wallet.js';
+import { updateWidget } from './widget.js';
 
 /** What only a phone can provide. Screens reach these through `useServices`. */
 export const deviceServices = {
@@ -16,6 +17,7 @@ export const deviceServices = {
   DatePicker,
   confirmAction,
   files,
+  updateWidget,
   fileTransfer,
   intentBridge,
   addPassToWallet,

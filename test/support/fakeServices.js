@@ -22,6 +22,7 @@ export function createFakeServices(overrides = {}) {
       pickJsonFile: jest.fn(async () => ({ status: 'canceled' })),
       deleteCachedFiles: jest.fn(async () => {}),
     },
+    updateWidget: jest.fn(async () => {}),
     openSystemSettings: jest.fn(),
     shareText: jest.fn(async () => {}),
     ...overrides,
