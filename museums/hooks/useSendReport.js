@@ -19,6 +19,11 @@ async function openMailComposer(message) {
   }
 }
 
+/** The share sheet has no recipient field, so the text names the address. */
+function createSharedText({ subject, body }) {
+  return { title: subject, message: REPORT_EMAIL ? `Send to: ${REPORT_EMAIL}\n\n${body}` : body };
+}
+
 /**
  * Returns `{ sendReport, isSending, submittedReport }`. `submittedReport` is the last
  * `{ category, details }` passed to another app, which does not tell whether the user sent it.
@@ -32,7 +37,7 @@ export function useSendReport(museum) {
     const message = createReportMessage({ museum, dataVersion, ...report });
     try {
       const isComposerOpen = await openMailComposer(message);
-      if (!isComposerOpen) await shareText({ title: message.subject, message: message.body });
+      if (!isComposerOpen) await shareText(createSharedText(message));
       setSubmittedReport(report);
     } catch {
       showToast("The report couldn't be opened in another app. Your text is still here.");

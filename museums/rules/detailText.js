@@ -5,7 +5,7 @@ import { getDistanceKm } from '../../common/rules/geometry.js';
 import { describeOpenStatus } from './hoursText.js';
 import { formatLocality, formatMuseumDistance } from './museumText.js';
 
-const ORIGIN_CLAUSES = { homeMuseum: 'your home museum is', residence: 'you live' };
+const ORIGIN_NAMES = { homeMuseum: 'your home museum', residence: 'your own home' };
 
 /** Returns the address and, given an `origin`, the distance. A chosen place is named. */
 export function describeLocation(museum, origin, units) {
@@ -19,7 +19,7 @@ export function describeLocation(museum, origin, units) {
 export function describeLocalTime(museum, now) {
   const { time } = getZonedDateTime(now, museum.timeZone);
   if (time === format(now, 'HH:mm')) return undefined;
-  return `Times are local to ${museum.city}, where it's ${formatClockTime(time)} now.`;
+  return `It's ${formatClockTime(time)} in ${museum.city}. Hours are in local time.`;
 }
 
 /** Returns the closure note or holiday warning of a day of `getWeekSchedule`, if it has one. */
@@ -30,10 +30,10 @@ export function getDayNote({ closure, isHoliday, status }) {
 }
 
 export function describeExclusion({ origins, radiusKm, isDiscretionary }, units) {
-  const subject = origins.map((origin) => ORIGIN_CLAUSES[origin]).join(' or ');
+  const subject = origins.map((origin) => ORIGIN_NAMES[origin]).join(' or ');
   const radius = `${Math.round(convertKmToUnits(radiusKm, units))} ${units}`;
   const outcome = isDiscretionary ? 'May be refused' : 'Not offered';
-  return `${outcome} if ${subject} within ${radius}, in a straight line.`;
+  return `${outcome} if ${subject} is within ${radius}, in a straight line.`;
 }
 
 /** Returns the locality of a saved record's `museum`, which is undefined once it is delisted. */

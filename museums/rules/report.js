@@ -3,16 +3,16 @@ import { countCharacters } from '../../common/rules/text.js';
 import { formatLocality } from './museumText.js';
 
 export const MAX_REPORT_LENGTH = 1000;
-export const REPORT_CATEGORY_LABELS = {
-  hours: 'Hours',
-  address: 'Address',
-  benefits: 'Benefits',
-  closed: 'Closed',
-  other: 'Other',
+export const REPORT_CATEGORIES = {
+  hours: { label: 'Hours', icon: 'time-outline' },
+  address: { label: 'Address', icon: 'location-outline' },
+  benefits: { label: 'Benefits', icon: 'ticket-outline' },
+  closed: { label: 'Closed', icon: 'lock-closed-outline' },
+  other: { label: 'Other', icon: 'chatbubble-outline' },
 };
 
 export const reportSchema = z.object({
-  category: z.enum(Object.keys(REPORT_CATEGORY_LABELS), "Choose what's wrong."),
+  category: z.enum(Object.keys(REPORT_CATEGORIES), "Choose what's wrong."),
   details: z
     .string()
     .refine(
@@ -25,7 +25,7 @@ export const reportSchema = z.object({
 export function createReportMessage({ museum, dataVersion, category, details }) {
   const summary = [
     `Museum: ${museum.name}, ${formatLocality(museum)}`,
-    `Problem: ${REPORT_CATEGORY_LABELS[category]}`,
+    `Problem: ${REPORT_CATEGORIES[category].label}`,
     `Museum ID: ${museum.id}`,
     `Data version: ${dataVersion}`,
   ].join('\n');

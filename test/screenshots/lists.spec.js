@@ -1,6 +1,6 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { NOW } from '../support/fixtures.js';
-import { dragLeft } from '../support/gestures.js';
+import { dragLeft, pressToast } from '../support/gestures.js';
 import { captureScreen, openApp, selectTab, test } from '../support/preview.js';
 import { createListEntry, createVisit, createVisitLog } from '../support/visitFixtures.js';
 
@@ -21,14 +21,16 @@ test('empty lists', async ({ page }) => {
 test('full lists, editor and swipe', async ({ page }) => {
   await captureBothLists(page, createSampleStates(NOW), 'full');
   const firstRow = page.getByTestId('visit-row').first();
-  await firstRow.click();
-  await captureScreen(page, 'visit-editor');
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
   await dragLeft(firstRow, 160);
   await captureScreen(page, 'lists-swipe');
   await page.mouse.up();
   await page.getByText('Visit deleted').waitFor();
   await captureScreen(page, 'lists-undo');
+  await pressToast(page, 'Undo');
+  await firstRow.click();
+  await captureScreen(page, 'visit-editor');
+  await page.getByRole('button', { name: /^Children's Discovery Museum/ }).click();
+  await captureScreen(page, 'detail-sheet');
 });
 
 test('long text and a delisted museum', async ({ page }) => {

@@ -8,3 +8,8 @@ export async function dragLeft(locator, distance) {
   await mouse.down();
   await mouse.move(startX - distance, startY, { steps: 12 });
 }
+
+/** The toast's container is the pointer target, so Playwright's hit target check is skipped. */
+export function pressToast(page, text) {
+  return page.getByText(text).click({ force: true });
+}

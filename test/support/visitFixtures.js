@@ -1,3 +1,6 @@
+import { MS_PER_DAY } from '../../common/rules/calendar.js';
+import { NOW } from './fixtures.js';
+
 const MUSEUM_FIELDS = { museumId: 'lakeside-gallery', museumName: 'Lakeside Gallery' };
 
 export function createVisit({ localDate = '2027-01-02', ...overrides } = {}) {
@@ -27,4 +30,19 @@ export function createVisitLog({ visits = [], wantEntries = [] } = {}) {
     createListEntry({ list: 'visited', museumId, museumName }),
   );
   return { listEntries: [...wantEntries, ...visitedEntries], visits };
+}
+
+/** Returns one rated visit a day up to yesterday, oldest first, cycling through `museums`. */
+export function createDailyVisits(visitCount, museums) {
+  return Array.from({ length: visitCount }, (_, index) => {
+    const { id, name } = museums[index % museums.length];
+    const instant = new Date(NOW.getTime() - (visitCount - index) * MS_PER_DAY);
+    return createVisit({
+      museumId: id,
+      museumName: name,
+      localDate: instant.toISOString().slice(0, 10),
+      rating: 4,
+      note: `Visit ${index}: allow two hours, and start on the top floor.`,
+    });
+  });
 }

@@ -1,9 +1,12 @@
 import * as Haptics from 'expo-haptics';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import ReanimatedSwipeable, {
+  SwipeDirection,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../common/components/Icon.js';
 import { Text } from '../../common/components/Text.js';
-import { radii, spacing, tones } from '../../common/theme.js';
+import { colors, radii, spacing, tones } from '../../common/theme.js';
 
 const DELETE_THRESHOLD = 110;
 const DELETE_LABEL = 'Delete';
@@ -20,8 +23,10 @@ function renderDeleteBackground() {
   );
 }
 
-/** `children` is a function of the props that give the row its screen reader Delete action. */
-export function SwipeToDelete({ onDelete, children }) {
+/** `children` is a function of the row's props: `onPress` and the screen reader's Delete action. */
+export function SwipeToDelete({ onPress, onDelete, children }) {
+  const [isSwiping, setIsSwiping] = useState(false);
+
   function deleteRow() {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
     onDelete();
@@ -37,9 +42,13 @@ export function SwipeToDelete({ onDelete, children }) {
       overshootRight={false}
       containerStyle={styles.container}
       renderRightActions={renderDeleteBackground}
-      onSwipeableOpen={deleteRow}
+      childrenContainerStyle={styles.foreground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpen={(direction) => direction === SwipeDirection.LEFT && deleteRow()}
     >
       {children({
+        onPress: () => !isSwiping && onPress(),
         accessibilityActions: ACCESSIBILITY_ACTIONS,
         onAccessibilityAction: handleAccessibilityAction,
       })}
@@ -49,6 +58,8 @@ export function SwipeToDelete({ onDelete, children }) {
 
 const styles = StyleSheet.create({
   container: { marginBottom: 10, borderRadius: radii.card },
+  // A pressed row is translucent, so it needs an opaque layer above the Delete background.
+  foreground: { borderRadius: radii.card, backgroundColor: colors.background },
   background: {
     flex: 1,
     flexDirection: 'row',

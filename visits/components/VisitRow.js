@@ -16,16 +16,18 @@ export const VisitRow = memo(function VisitRow({ visit }) {
   const name = museum?.name ?? visit.museumName;
   const listing = describeListing(museum);
   return (
-    <SwipeToDelete onDelete={() => removeVisit(visit.id)}>
-      {(accessibilityProps) => (
+    <SwipeToDelete
+      onPress={() => openVisitEditor(visit, { hasMuseumLink: true })}
+      onDelete={() => removeVisit(visit.id)}
+    >
+      {(rowProps) => (
         <Touchable
           testID="visit-row"
           aria-label={[name, listing, formatDate(visit.localDate), describeReview(visit)].join(
             ', ',
           )}
           style={styles.row}
-          onPress={() => openVisitEditor(visit, { hasMuseumLink: true })}
-          {...accessibilityProps}
+          {...rowProps}
         >
           <CategoryTile category={museum?.category} />
           <View style={styles.content}>

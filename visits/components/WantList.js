@@ -35,12 +35,12 @@ const WantRow = memo(function WantRow({ entry: { museumId, museumName } }) {
   const museum = useMuseum(museumId);
   const openMuseum = () => navigation.navigate('MuseumDetail', { museumId });
   return (
-    <SwipeToDelete onDelete={() => removeBookmark(museumId)}>
-      {(accessibilityProps) =>
+    <SwipeToDelete onPress={openMuseum} onDelete={() => removeBookmark(museumId)}>
+      {(rowProps) =>
         museum ? (
-          <ListedMuseumRow museum={museum} onPress={openMuseum} {...accessibilityProps} />
+          <ListedMuseumRow museum={museum} {...rowProps} />
         ) : (
-          <MuseumSummary storedName={museumName} onPress={openMuseum} {...accessibilityProps} />
+          <MuseumSummary storedName={museumName} {...rowProps} />
         )
       }
     </SwipeToDelete>

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { createPersistentStore } from '../../common/services/persistence.js';
 import { EMPTY_VISIT_LOG } from '../rules/visitLog.js';
 import { visitLogSchema } from '../rules/visitSchema.js';
@@ -6,6 +7,7 @@ import { visitLogSchema } from '../rules/visitSchema.js';
 export const useVisitStore = createPersistentStore({
   name: 'visits',
   version: 1,
-  schema: visitLogSchema,
+  // Ids of the voice actions last applied, saved in the same write so that none is applied twice.
+  schema: visitLogSchema.extend({ appliedMutationIds: z.array(z.string()).optional() }),
   initialState: EMPTY_VISIT_LOG,
 });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../common/components/Banner.js';
 import { Button } from '../../../common/components/Button.js';
 import { Field } from '../../../common/components/Field.js';
@@ -10,7 +10,7 @@ import { TextField } from '../../../common/components/TextField.js';
 import { useDiscardGuard } from '../../../common/hooks/useDiscardGuard.js';
 import { spacing } from '../../../common/theme.js';
 import { useSendReport } from '../../hooks/useSendReport.js';
-import { MAX_REPORT_LENGTH, REPORT_CATEGORY_LABELS, reportSchema } from '../../rules/report.js';
+import { MAX_REPORT_LENGTH, REPORT_CATEGORIES, reportSchema } from '../../rules/report.js';
 import { MuseumSummary } from './MuseumSummary.js';
 
 const CATEGORY_FIELD_LABEL = "What's wrong?";
@@ -19,11 +19,12 @@ function CategoryField({ value, error, onChange }) {
   return (
     <Field label={CATEGORY_FIELD_LABEL} error={error}>
       <View role="radiogroup" aria-label={CATEGORY_FIELD_LABEL} style={styles.categories}>
-        {Object.entries(REPORT_CATEGORY_LABELS).map(([category, label]) => (
+        {Object.entries(REPORT_CATEGORIES).map(([category, { label, icon }]) => (
           <Pill
             key={category}
             role="radio"
             label={label}
+            icon={icon}
             isSelected={category === value}
             onPress={() => onChange(category)}
           />
@@ -76,7 +77,7 @@ export function ReportForm({ museum }) {
           tone="info"
           icon="mail-outline"
           title="Did your report go out?"
-          message="If so, thank you. If not, your text is still here to send again."
+          message="If so, thank you. If not, your text is still here."
         />
       )}
       <View style={styles.buttons}>
@@ -87,7 +88,7 @@ export function ReportForm({ museum }) {
           variant={isSubmitted ? 'secondary' : 'primary'}
           isBusy={isSending}
           disabled={Boolean(errors.details)}
-          onPress={handleSubmit(sendReport)}
+          onPress={handleSubmit(sendReport, () => Keyboard.dismiss())}
         />
       </View>
     </>

@@ -1,6 +1,7 @@
 import { Panel } from '../../../common/components/Panel.js';
 import { PastVisits } from '../../../visits/components/PastVisits.js';
 import { useMuseumVisits, useWantEntry } from '../../../visits/hooks/useVisits.js';
+import { DirectoryNotice } from '../DirectoryNotice.js';
 import { BookmarkButton } from './BookmarkButton.js';
 import { DetailLayout } from './DetailLayout.js';
 import { UnlistedMuseumNotice } from './UnlistedMuseumNotice.js';
@@ -20,6 +21,7 @@ export function UnlistedMuseumDetail({ museumId }) {
           <PastVisits visits={visits} />
         </Panel>
       )}
+      <DirectoryNotice />
     </DetailLayout>
   );
 }

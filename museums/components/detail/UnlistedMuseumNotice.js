@@ -6,7 +6,7 @@ export function UnlistedMuseumNotice({ storedName }) {
     <EmptyState
       icon="business-outline"
       title={storedName ? `${storedName} is no longer listed` : "This museum isn't listed"}
-      message="It isn't in Rotunda's current museum data. It may still honour your card, so check with the museum or your program."
+      message="It isn't in Rotunda's current museum data. Anything you saved about it stays in your lists."
       action={{ label: 'See nearby museums', onPress: () => openTab('Nearby') }}
     />
   );

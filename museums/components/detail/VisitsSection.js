@@ -5,8 +5,12 @@ import { useNow } from '../../../common/hooks/useClock.js';
 import { formatCount } from '../../../common/rules/format.js';
 import { PastVisits } from '../../../visits/components/PastVisits.js';
 import { useMuseumVisits, useWantEntry } from '../../../visits/hooks/useVisits.js';
-import { markVisited, toggleBookmark } from '../../../visits/hooks/visitActions.js';
-import { getMuseumDate } from '../../../visits/rules/visitQueries.js';
+import {
+  markVisited,
+  openVisitEditor,
+  toggleBookmark,
+} from '../../../visits/hooks/visitActions.js';
+import { findVisitOnDate, getMuseumDate } from '../../../visits/rules/visitQueries.js';
 import { ActionTile, ActionTileRow } from './ActionTile.js';
 
 function StatusTile({ icon, isActive, ...tileProps }) {
@@ -24,7 +28,7 @@ export function VisitsSection({ museum }) {
   const visits = useMuseumVisits(museum.id);
   const isBookmarked = useWantEntry(museum.id) !== undefined;
   const today = getMuseumDate(museum, useNow());
-  const isVisitedToday = visits.some(({ localDate }) => localDate === today);
+  const todayVisit = findVisitOnDate({ visits }, museum.id, today);
   const summary = visits.length > 0 ? formatCount(visits.length, 'visit') : 'None yet';
 
   return (
@@ -39,10 +43,10 @@ export function VisitsSection({ museum }) {
           onPress={() => toggleBookmark(museum)}
         />
         <StatusTile
-          label={isVisitedToday ? 'Visited today' : 'Mark visited'}
+          label={todayVisit ? 'Visited today' : 'Mark visited'}
           icon="checkmark-circle"
-          isActive={isVisitedToday}
-          onPress={() => markVisited(museum)}
+          isActive={todayVisit !== undefined}
+          onPress={() => (todayVisit ? openVisitEditor(todayVisit) : markVisited(museum))}
         />
         <StatusTile
           label="Rate"
