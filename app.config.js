@@ -2,15 +2,18 @@ import { colors } from './common/theme.js';
 import { withAndroidStorage } from './native/plugins/withAndroidStorage.js';
 import { withBuildPhases } from './native/plugins/withBuildPhases.js';
 import { withCardControl } from './native/plugins/withCardControl.js';
+import { withInitialQuickAction } from './native/plugins/withInitialQuickAction.js';
 import { withoutLiveActivities } from './native/plugins/withoutLiveActivities.js';
 import { privacyManifest } from './native/privacyManifest.js';
 import { assertReleaseEnvironment } from './native/releaseEnvironment.js';
+import { createWidgetPlugins } from './widget/widgetPlugins.js';
 
 const DEFAULT_APPLICATION_ID = 'app.rotunda.mobile';
 
 // Expo's template and the libraries add these, and the app uses none of them.
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.FOREGROUND_SERVICE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -79,10 +82,8 @@ export default function createConfig() {
       withBuildPhases,
       withCardControl,
       withoutLiveActivities,
-      [
-        'expo-widgets',
-        { groupIdentifier: `group.${applicationId}`, bundleIdentifier: `${applicationId}.widget` },
-      ],
+      ...createWidgetPlugins(applicationId),
+      withInitialQuickAction,
       withAndroidStorage,
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-image-picker', IMAGE_PICKER_OPTIONS],

@@ -3,12 +3,7 @@ import { describeOpenStatus } from '../../museums/rules/hoursText.js';
 import { findMuseumById } from '../../museums/rules/lookup.js';
 import { formatLocality } from '../../museums/rules/museumText.js';
 import { searchMuseums } from '../../museums/rules/search.js';
-import {
-  expandSynonyms,
-  getContractions,
-  removeStopWords,
-  splitWords,
-} from '../../museums/rules/searchTerms.js';
+import { createPhrase, removeStopWords, splitWords } from '../../museums/rules/searchTerms.js';
 
 const MAX_SEARCH_RESULT_COUNT = 10;
 
@@ -27,22 +22,31 @@ export function createMuseumEntity(museum, now) {
   };
 }
 
-function hasEveryWord(museum, query) {
-  const wordLists = [museum.name, ...(museum.otherNames ?? [])].map(splitWords);
-  const words = [
-    ...wordLists.flat(),
-    ...wordLists.flatMap(getContractions),
-    ...splitWords(formatLocality(museum)),
-  ].flatMap(expandSynonyms);
-  return removeStopWords(splitWords(query)).every((word) => words.includes(word));
+function createWholeWordPhrase(text) {
+  return `${createPhrase(removeStopWords(splitWords(text)))} `;
+}
+
+/** True if `query` is consecutive whole words of a name of `museum` followed by its locality. */
+function isPhraseMatch(museum, query) {
+  const queryPhrase = createWholeWordPhrase(query);
+  return [museum.name, ...(museum.otherNames ?? [])].some((name) =>
+    createWholeWordPhrase(`${name} ${formatLocality(museum)}`).includes(queryPhrase),
+  );
 }
 
 export function searchMuseumEntities({ query }, { museums, now }) {
+  if (query.trim() === '') return { value: [] };
   const matches = searchMuseums(museums, query, { limit: MAX_SEARCH_RESULT_COUNT });
+  if (matches.length === 0) return { reply: UNKNOWN_MUSEUM_REPLY };
+
   // Siri asks which of several matches is meant, but acts on a single one without asking, so
-  // "Getty" must not resolve to a museum in Gettysburg.
-  const isResolvable = matches.length > 1 || matches.some((museum) => hasEveryWord(museum, query));
-  if (!isResolvable) return { reply: UNKNOWN_MUSEUM_REPLY };
+  // "Field Museum" must not resolve to "March Field Air Museum".
+  if (matches.length === 1 && !isPhraseMatch(matches[0], query)) {
+    const [{ name, city }] = matches;
+    return {
+      reply: `The closest name in Rotunda is ${name} in ${city}. If you mean that museum, use its full name.`,
+    };
+  }
   return { value: matches.map((museum) => createMuseumEntity(museum, now)) };
 }
 

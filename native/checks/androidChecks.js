@@ -15,7 +15,16 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.CAMERA',
   'android.permission.INTERNET',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
+  'android.permission.WAKE_LOCK',
+];
+// The widget library depends on androidx.work, whose manifest only Gradle downloads.
+const WORK_MANAGER_PERMISSIONS = [
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.FOREGROUND_SERVICE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.WAKE_LOCK',
 ];
 
 function runAutolinking(command) {
@@ -41,7 +50,8 @@ function findLibraryManifestPaths() {
 
 function mergePermissions(manifests) {
   const declarations = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
-  const permissions = new Set(declarations.map(({ $ }) => $['android:name']));
+  const declaredNames = declarations.map(({ $ }) => $['android:name']);
+  const permissions = new Set([...declaredNames, ...WORK_MANAGER_PERMISSIONS]);
   for (const { $: attributes } of declarations) {
     if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
   }
@@ -62,6 +72,12 @@ export async function registerAndroidChecks(androidRoot) {
 
   test('registers the rotunda URL scheme', () => {
     assert.ok(AndroidConfig.Scheme.hasScheme('rotunda', manifest));
+  });
+
+  test('registers a widget that refreshes every 30 minutes', () => {
+    const providerPath = path.join(mainDirectory, 'res/xml/widgetprovider_nearbymuseums.xml');
+    assert.match(application.receiver[0].$['android:name'], /\.NearbyMuseums$/);
+    assert.match(readFileSync(providerPath, 'utf8'), /updatePeriodMillis="1800000"/);
   });
 
   test('takes the Maps key from the environment', () => {

@@ -32,6 +32,7 @@ export function registerXcodeChecks(iosRoot) {
     const { files } = project.pbxSourcesBuildPhaseObj(project.findTargetKey(WIDGET_TARGET_NAME));
     assert.deepEqual(getComments(files), [
       'index.swift in Sources',
+      'NearbyMuseums.swift in Sources',
       'ShowCardControl.swift in Sources',
       'ShowCardIntent.swift in Sources',
     ]);
@@ -47,6 +48,11 @@ export function registerXcodeChecks(iosRoot) {
   test('lists the control in the widget bundle from iOS 18', () => {
     const source = readFileSync(path.join(iosRoot, WIDGET_TARGET_NAME, 'index.swift'), 'utf8');
     assert.match(source, /if #available\(iOS 18\.0, \*\) \{ ShowCardControl\(\) \}/);
+  });
+
+  test("passes a cold start's launcher shortcut to expo-quick-actions", () => {
+    const source = readFileSync(path.join(iosRoot, 'Rotunda/AppDelegate.swift'), 'utf8');
+    assert.equal(source.match(/ExpoQuickActionsAppDelegate\(\)/g).length, 1);
   });
 
   // A script that reads Info.plist before the extension is embedded is a dependency cycle.

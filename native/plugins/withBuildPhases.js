@@ -3,7 +3,12 @@ import configPlugins from 'expo/config-plugins.js';
 const { withXcodeProject } = configPlugins;
 
 const BUILD_PHASES = [
-  { name: 'Bundle intents', fileName: 'bundleIntents.sh', inputPaths: [] },
+  {
+    name: 'Bundle intents',
+    fileName: 'bundleIntents.sh',
+    // A declared output makes Xcode sign the app again when only the bundle has changed.
+    outputPaths: ['"$(TARGET_BUILD_DIR)/$(UNLOCALIZED_RESOURCES_FOLDER_PATH)/intentBundle.js"'],
+  },
   {
     name: 'Remove local networking',
     fileName: 'removeLocalNetworking.sh',
@@ -17,12 +22,12 @@ export function withBuildPhases(config) {
   return withXcodeProject(config, (modConfig) => {
     const project = modConfig.modResults;
     const { uuid, firstTarget } = project.getFirstTarget();
-    for (const { name, fileName, inputPaths } of BUILD_PHASES) {
+    for (const { name, fileName, ...pathOptions } of BUILD_PHASES) {
       if (firstTarget.buildPhases.some(({ comment }) => comment === name)) continue;
       project.addBuildPhase([], 'PBXShellScriptBuildPhase', name, uuid, {
         shellPath: '/bin/sh',
         shellScript: `bash "$PROJECT_DIR/../native/buildPhases/${fileName}"`,
-        inputPaths,
+        ...pathOptions,
         alwaysOutOfDate: true,
       });
     }
