@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../common/components/Banner.js';
 import { useToday } from '../../common/hooks/useClock.js';
 import { useSettingsStore } from '../../settings/stores/settingsStore.js';
+import { openDatasetUpdate } from '../hooks/datasetActions.js';
 import { shouldPromptUpdate } from '../rules/datasetAge.js';
 import { useDatasetStore } from '../stores/datasetStore.js';
 
 export function StaleDataBanner() {
-  const navigation = useNavigation();
   const dataVersion = useDatasetStore((state) => state.dataset.dataVersion);
   const lastDataCheck = useSettingsStore((state) => state.lastDataCheck);
   const now = useToday();
@@ -17,10 +16,7 @@ export function StaleDataBanner() {
       icon="time-outline"
       title="Museum data is over six months old"
       message="Hours and programs may have changed."
-      action={{
-        label: 'Update now',
-        onPress: () => navigation.navigate('Settings', { shouldUpdateDataset: true }),
-      }}
+      action={{ label: 'Update now', onPress: openDatasetUpdate }}
     />
   );
 }
