@@ -6,6 +6,7 @@ import { useMembershipStore } from '../memberships/stores/membershipStore.js';
 import { setFakeLocation } from '../test/support/fakeLocation.js';
 import {
   CHICAGO,
+  createDataset,
   createHours,
   createMembership,
   createMuseum,
@@ -23,19 +24,14 @@ import {
 import { createListEntry } from '../test/support/visitFixtures.js';
 import { useVisitStore } from '../visits/stores/visitStore.js';
 import { CategoryTile } from './components/CategoryTile.js';
+import { useDatasetStore } from './stores/datasetStore.js';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 // Every render of a row renders its tile, so the mock's calls identify the rows that rendered.
 jest.mock('./components/CategoryTile.js', () => ({ CategoryTile: jest.fn(() => null) }));
 
 const MUSEUMS = [
-  createMuseum({
-    id: 'peak',
-    name: 'Peak Hall',
-    category: 'science',
-    programs: ['ASTC'],
-    ...DENVER,
-  }),
+  createMuseum({ id: 'peak', name: 'Peak Hall', category: 'other', programs: ['ASTC'], ...DENVER }),
   createMuseum({
     id: 'rose',
     name: 'Rose Garden',
@@ -69,12 +65,6 @@ async function chooseDenver() {
 async function showScienceCard() {
   await act(async () => openTab('Nearby', { membershipId: 'science-card' }));
   await advanceTime();
-}
-
-async function searchMapAround(center) {
-  const region = { ...center, latDelta: 1, lonDelta: 1 };
-  fireEvent(screen.getByTestId('base-map'), 'regionChange', region, { isGesture: true });
-  await pressControl('Search this area');
 }
 
 describe('location', () => {
@@ -224,6 +214,15 @@ describe('filters', () => {
   });
 });
 
+test('mounts the update prompt for data older than six months', async () => {
+  await renderNearby();
+
+  const dataset = createDataset(MUSEUMS, { dataVersion: '2026-05-01T12:00:00.000Z' });
+  await act(async () => useDatasetStore.setState({ dataset }));
+
+  expect(screen.getByRole('button', { name: /^Update/ })).toBeOnTheScreen();
+});
+
 describe('map', () => {
   test('shares its filters with the list', async () => {
     await renderNearby();
@@ -249,7 +248,9 @@ describe('map', () => {
     await renderNearby();
     await pressControl('Show map');
 
-    await searchMapAround(DENVER);
+    const region = { ...DENVER, latDelta: 1, lonDelta: 1 };
+    fireEvent(screen.getByTestId('base-map'), 'regionChange', region, { isGesture: true });
+    await pressControl('Search this area');
     expect(getRowNames()).toEqual(['Peak Hall']);
     await pressControl('Recentre map');
 

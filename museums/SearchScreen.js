@@ -43,7 +43,7 @@ function SearchRestriction({ scope, onClearScope }) {
     <Banner
       icon="cloud-offline-outline"
       title={OFFLINE_MESSAGE}
-      message="You're offline, so places can't be looked up. Museum search still works."
+      message="Only museum search works offline."
     />
   );
 }

@@ -22,12 +22,14 @@ export function useNearbyMuseums(origin, { filters, membership }) {
   const now = useClockStore((clock) => (filters.isOpenNow ? clock.now : undefined));
   const hasMembership = coverageContext.memberships.length > 0;
 
-  const allItems = useMemo(() => {
-    if (!origin) return [];
-    const memberships = membership ? [membership] : coverageContext.memberships;
-    return createSortedMuseumItems(museums, origin, { ...coverageContext, memberships });
-  }, [museums, origin, coverageContext, membership]);
-
+  const selectedContext = useMemo(
+    () => (membership ? { ...coverageContext, memberships: [membership] } : coverageContext),
+    [coverageContext, membership],
+  );
+  const allItems = useMemo(
+    () => (origin ? createSortedMuseumItems(museums, origin, selectedContext) : []),
+    [museums, origin, selectedContext],
+  );
   const items = useMemo(() => {
     const isCoveredOnly = filters.isCoveredOnly || membership !== undefined;
     return filterMuseumItems(allItems, { ...filters, isCoveredOnly }, now);

@@ -1,8 +1,14 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
+import { memoizeByReference } from '../../common/rules/memoize.js';
 import { getCoverage, isCoveredStatus } from '../../memberships/rules/coverage.js';
 import { getOpenStatus } from './hours.js';
 
 export const DEFAULT_FILTERS = { isCoveredOnly: false, isOpenNow: false, programs: [] };
+
+// Coverage is the largest cost of a list, and neither a new position nor a keystroke changes it.
+const getCoverageStatusResolver = memoizeByReference(({ memberships, residence, now }) =>
+  memoizeByReference((museum) => getCoverage({ museum, memberships, residence, now }).status),
+);
 
 /** True for the statuses that "Open now" keeps. Omitting `holiday` would empty the list all day. */
 export function isOpenStatus(status) {
@@ -10,10 +16,11 @@ export function isOpenStatus(status) {
 }
 
 /** Returns `{ museum, coverageStatus, distanceKm }[]`; `distanceKm` needs an `origin`. */
-export function createMuseumItems(museums, origin, { memberships, residence, now }) {
+export function createMuseumItems(museums, origin, coverageContext) {
+  const getCoverageStatus = getCoverageStatusResolver(coverageContext);
   return museums.map((museum) => ({
     museum,
-    coverageStatus: getCoverage({ museum, memberships, residence, now }).status,
+    coverageStatus: getCoverageStatus(museum),
     distanceKm: origin ? getDistanceKm(origin, museum) : undefined,
   }));
 }
@@ -33,7 +40,8 @@ export function filterMuseumItems(items, { isCoveredOnly, isOpenNow, programs },
   return items.filter(({ museum, coverageStatus }) => {
     if (isCoveredOnly && !isCoveredStatus(coverageStatus)) return false;
     if (programs.length > 0 && !museum.programs.some(isSelectedProgram)) return false;
-    return !isOpenNow || isOpenStatus(getOpenStatus(museum, now).status);
+    if (!isOpenNow) return true;
+    return museum.hours.length > 0 && isOpenStatus(getOpenStatus(museum, now).status);
   });
 }
 

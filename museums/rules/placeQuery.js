@@ -1,4 +1,4 @@
-import { delimitWords, splitWords } from './searchTerms.js';
+import { createPhrase, splitWords } from './searchTerms.js';
 
 // Words that are frequent in museum names and rare in town names, unlike "garden" or "center".
 const VENUE_WORDS = new Set(
@@ -17,14 +17,12 @@ export function isPlaceQuery(query) {
 }
 
 /**
- * Removes the geocoder's typo corrections ("Adger, AL" for "adler") if `query` already matches
- * `bestMuseum`. A short query keeps all `places`, since it can be a nickname such as "LA".
+ * Removes the geocoder's typo corrections ("Adger, AL" for "adler") if `query` starts with a word
+ * of the name of `bestMuseum`. A short query keeps all `places`: it can be a nickname such as "LA".
  */
 export function filterRelevantPlaces(places, query, bestMuseum) {
-  if (!bestMuseum || query.trim().length <= MAX_NICKNAME_LENGTH) return places;
-  const prefixes = [splitWords(query).slice(0, 1), splitWords(bestMuseum.city)].map(delimitWords);
-  return places.filter(({ label }) => {
-    const labelWords = delimitWords(splitWords(label));
-    return prefixes.some((prefix) => labelWords.includes(prefix));
-  });
+  if (!bestMuseum || query.length <= MAX_NICKNAME_LENGTH) return places;
+  const prefix = createPhrase(splitWords(query).slice(0, 1));
+  const hasPrefix = (text) => createPhrase(splitWords(text)).includes(prefix);
+  return hasPrefix(bestMuseum.name) ? places.filter(({ label }) => hasPrefix(label)) : places;
 }

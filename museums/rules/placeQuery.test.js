@@ -16,9 +16,9 @@ test.each(['', '…', 'Denver Art Museum', 'Musée', "children's", 'museums'])(
 );
 
 test.each([
-  ['removes a typo correction of a museum name', 'adler', 'Adger, AL', 0],
-  ['keeps a place that starts with the query', 'Aurora Colorado', 'Aurora, CO', 1],
-  ['keeps the city of the best museum', 'chicgo', 'Chicago, IL', 1],
+  ['removes a typo correction of a museum name', 'lakeside', 'Lakesite, TN', 0],
+  ['keeps a place that shares a word with the museum', 'Lakeside California', 'Lakeside, CA', 1],
+  ['keeps the correction of a misspelled query', 'lakside', 'Lakeside, CA', 1],
   ['keeps the place of a short nickname', 'LA', 'Los Angeles, CA', 1],
 ])('%s', (_title, query, label, expectedCount) => {
   expect(filterRelevantPlaces([{ label }], query, createMuseum())).toHaveLength(expectedCount);

@@ -4,9 +4,9 @@ import {
   createPhrase,
   delimitWords,
   getTranspositions,
-  getWordSplits,
   MIN_ACRONYM_LENGTH,
   removeStopWords,
+  separateJoinedWords,
   splitWords,
 } from './searchTerms.js';
 
@@ -29,14 +29,9 @@ function createTermQuery(term) {
 function createTypoQuery(term) {
   if (term.length < MIN_ONE_EDIT_LENGTH) return createTermQuery(term);
   const fuzzyQuery = { queries: [term], fuzzy: term.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1 };
-  const splitQueries = getWordSplits(term).map((queries) => ({
-    combineWith: 'AND',
-    queries,
-    prefix: false,
-  }));
   return {
     combineWith: 'OR',
-    queries: [fuzzyQuery, ...getTranspositions(term), ...splitQueries],
+    queries: [fuzzyQuery, ...getTranspositions(term)],
     fields: WORD_FIELDS,
     prefix: true,
   };
@@ -94,8 +89,17 @@ export function searchMuseums(museums, query, { limit, origin } = {}) {
   if (terms.length === 0) return [];
 
   const searchIndex = getSearchIndex(museums);
+  const matches = findMatches(searchIndex, terms);
+  if (matches.length === 0) {
+    const separatedTerms = terms.flatMap((term) =>
+      separateJoinedWords(term, searchIndex.vocabulary),
+    );
+    if (separatedTerms.length === terms.length) return [];
+    return searchMuseums(museums, separatedTerms.join(' '), { limit, origin });
+  }
+
   const phrase = createPhrase(terms);
-  return findMatches(searchIndex, terms)
+  return matches
     .map(({ id, score }) => {
       const museum = museums[id];
       const phraseBoost = getPhraseBoost(searchIndex.documents[id], phrase);

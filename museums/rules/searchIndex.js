@@ -16,6 +16,7 @@ export const ALL_FIELDS = [...WORD_FIELDS, 'contractions'];
 
 const getPartialIndex = memoizeByReference(() => ({
   documents: [],
+  vocabulary: new Set(),
   miniSearch: new MiniSearch({
     fields: ALL_FIELDS,
     tokenize: (normalizedText) => normalizedText.split(' '),
@@ -46,16 +47,17 @@ function createDocument(museum, museumIndex) {
 
 /** Indexes up to `museumCount` more of `museums` and returns true once all are indexed. */
 export function extendSearchIndex(museums, museumCount) {
-  const { documents, miniSearch } = getPartialIndex(museums);
+  const { documents, vocabulary, miniSearch } = getPartialIndex(museums);
   for (const museum of museums.slice(documents.length, documents.length + museumCount)) {
     const searchDocument = createDocument(museum, documents.length);
     documents.push(searchDocument);
+    searchDocument.delimitedWords.split(' ').forEach((word) => vocabulary.add(word));
     miniSearch.add(searchDocument);
   }
   return documents.length === museums.length;
 }
 
-/** Returns the complete `{ miniSearch, documents }`. A document's id is its index in `museums`. */
+/** Completes and returns `{ miniSearch, documents, vocabulary }`. Ids are indexes in `museums`. */
 export function getSearchIndex(museums) {
   extendSearchIndex(museums, museums.length);
   return getPartialIndex(museums);

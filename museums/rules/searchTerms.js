@@ -73,10 +73,12 @@ export function getTranspositions(word) {
   );
 }
 
-/** Returns each `[head, tail]` that `word` could be with a missing space. */
-export function getWordSplits(word) {
-  return Array.from({ length: word.length - 2 * MIN_SPLIT_LENGTH + 1 }, (_, index) => {
-    const headLength = MIN_SPLIT_LENGTH + index;
-    return splitWords(`${word.slice(0, headLength)} ${word.slice(headLength)}`);
-  });
+/** Returns the two words of the `vocabulary` set that `text` joins without a space, or `[text]`. */
+export function separateJoinedWords(text, vocabulary) {
+  if (vocabulary.has(text)) return [text];
+  for (let index = MIN_SPLIT_LENGTH; index <= text.length - MIN_SPLIT_LENGTH; index += 1) {
+    const words = splitWords(`${text.slice(0, index)} ${text.slice(index)}`);
+    if (words.every((word) => vocabulary.has(word))) return words;
+  }
+  return [text];
 }

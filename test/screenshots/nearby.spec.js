@@ -16,7 +16,7 @@ test('list and map', async ({ page }) => {
   await captureScreen(page, 'nearby-list');
   await page.getByRole('button', { name: 'Show map' }).click();
   await captureScreen(page, 'nearby-map');
-  await page.getByRole('button', { name: /^Adler Planetarium.*map pin/ }).click();
+  await page.getByRole('button', { name: /^Garfield Park.*map pin/ }).click();
   await captureScreen(page, 'nearby-map-selected');
 
   await page.mouse.move(30, 200);

@@ -26,8 +26,8 @@ test('every state', async ({ page }) => {
   await field.fill('quokka museum');
   await captureScreen(page, 'search-no-results');
 
-  await page.route('**/geocode?q=Moab', () => {});
-  await field.fill('Moab');
+  await page.route('**/geocode?q=84532', () => {});
+  await field.fill('84532');
   await captureScreen(page, 'search-loading');
   await page.route('**/geocode?q=Sedona', (route) => route.abort());
   await field.fill('Sedona');

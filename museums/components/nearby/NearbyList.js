@@ -12,6 +12,7 @@ import { refreshLocation } from '../../../map/stores/locationStore.js';
 import { useMemberships } from '../../../memberships/hooks/useMemberships.js';
 import { useLocationIssue } from '../../hooks/useLocationIssue.js';
 import { MuseumList } from '../MuseumList.js';
+import { StaleDataBanner } from '../StaleDataBanner.js';
 import { LocationBanner } from './LocationBanner.js';
 import { MapPreview } from './MapPreview.js';
 import { NearbyEmptyState } from './NearbyEmptyState.js';
@@ -76,6 +77,7 @@ export function NearbyList({
       {filterState.filters.isOpenNow && (
         <Text variant="secondary">Museums with no listed hours are hidden.</Text>
       )}
+      <StaleDataBanner />
       {items.length > 0 && <MembershipInvitation />}
     </View>
   );
