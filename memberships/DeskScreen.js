@@ -1,12 +1,12 @@
 import { Banner } from '../common/components/Banner.js';
 import { Button } from '../common/components/Button.js';
+import { ScrollScreen } from '../common/components/ScrollScreen.js';
 import { useUnits } from '../settings/hooks/useSettings.js';
 import { useCheckIn } from '../visits/hooks/useCheckIn.js';
 import { DeskDetails } from './components/DeskDetails.js';
 import { DeskMuseumPicker } from './components/DeskMuseumPicker.js';
 import { DeskPhotos } from './components/DeskPhotos.js';
 import { DeskStatement } from './components/DeskStatement.js';
-import { FooterScreen } from './components/FooterScreen.js';
 import { MembershipCard } from './components/MembershipCard.js';
 import { MissingMembership } from './components/MissingMembership.js';
 import { useCoverageContext } from './hooks/useCoverage.js';
@@ -41,7 +41,7 @@ export function DeskScreen({ route: { params = {} } }) {
   const statement = createDeskStatement({ ...query, membership, units });
   const photos = listCardPhotos(membership);
   return (
-    <FooterScreen footer={museum && <CheckInButton museum={museum} />}>
+    <ScrollScreen>
       {!params.museumId && (
         <DeskMuseumPicker
           museums={nearbyMuseums}
@@ -62,11 +62,12 @@ export function DeskScreen({ route: { params = {} } }) {
         />
       )}
       {photos.length > 0 && <DeskPhotos key={membership.id} photos={photos} />}
+      {museum && <CheckInButton museum={museum} />}
       <DeskDetails
         membership={membership}
         benefitText={statement.benefitText}
         hasPhotos={photos.length > 0}
       />
-    </FooterScreen>
+    </ScrollScreen>
   );
 }

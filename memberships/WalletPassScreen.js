@@ -23,7 +23,7 @@ function PrivacyNotice({ hasMuseums }) {
       tone="neutral"
       icon="lock-closed-outline"
       title="What will be sent"
-      message={`The card details above${museumDetails} go to Rotunda's server to make the pass. It keeps nothing. Your own location and photos aren't sent.`}
+      message={`The card details above${museumDetails} go to Rotunda's server to make the pass. It keeps nothing. Your exact location and photos aren't sent.`}
     />
   );
 }
@@ -48,8 +48,8 @@ function WalletPass({ membership }) {
     <FooterScreen footer={isValid && <PassConfirmation membership={membership} {...museumProps} />}>
       <PassPreview membership={membership} />
       <ExpiryNotice membership={membership} />
-      {isValid && <PrivacyNotice hasMuseums={passMuseums.length > 0} />}
       {isValid && <PassMuseumList {...museumProps} />}
+      {isValid && <PrivacyNotice hasMuseums={passMuseums.length > 0} />}
     </FooterScreen>
   );
 }

@@ -5,12 +5,13 @@ import { getMemberNumberStyle } from '../rules/cardAppearance.js';
 
 /** A captioned value printed on a card. */
 export function CardField({ label, value, isTrailing, valueStyle }) {
+  const alignment = isTrailing && styles.trailingText;
   return (
     <View accessible style={[styles.field, isTrailing && styles.trailingField]}>
-      <Text variant="badge" color={membershipCardColors.label} style={styles.label}>
+      <Text variant="badge" color={membershipCardColors.label} style={[styles.label, alignment]}>
         {label}
       </Text>
-      <Text variant="rowTitle" color={colors.text} style={valueStyle}>
+      <Text variant="rowTitle" color={colors.text} style={[alignment, valueStyle]}>
         {value}
       </Text>
     </View>
@@ -34,7 +35,8 @@ export function CardFieldRow({ children }) {
 
 const styles = StyleSheet.create({
   field: { maxWidth: '100%' },
-  trailingField: { alignItems: 'flex-end', marginLeft: 'auto' },
+  trailingField: { marginLeft: 'auto' },
+  trailingText: { textAlign: 'right' },
   label: { fontSize: 11, fontWeight: '500', letterSpacing: 1, textTransform: 'uppercase' },
   memberNumber: { fontWeight: '700', fontVariant: ['tabular-nums'] },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },

@@ -23,8 +23,8 @@ export function ExpiryNotice({ membership }) {
       title={warning}
       message={
         isExpired
-          ? "This card isn't honoured until you renew with your museum."
-          : 'Renew with your museum, then update the date here.'
+          ? "This card isn't honoured until it's renewed."
+          : 'Renew with your museum, then update the date.'
       }
       action={{
         label: 'Renew',

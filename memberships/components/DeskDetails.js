@@ -19,7 +19,7 @@ export function DeskDetails({ membership, benefitText, hasPhotos }) {
         <ListRow
           icon="call-outline"
           title={phone}
-          subtitle={`Call ${membership.homeMuseumName} to verify this card`}
+          subtitle="Call your museum to verify this card"
           onPress={() => callPhone(phone)}
         />
       ) : null}

@@ -29,7 +29,7 @@ function HomeTownField() {
   return (
     <LocalityField
       label="Museum's town"
-      hint="Your museum isn't in Rotunda's list. Its town is needed because some museums exclude members of others close by."
+      hint="Your museum isn't in Rotunda's list, so its town is used to check distance limits."
       error={fieldState.error?.message}
       value={field.value}
       style={styles.town}

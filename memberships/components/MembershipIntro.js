@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../common/components/Chip.js';
 import { Text } from '../../common/components/Text.js';
 import { useToday } from '../../common/hooks/useClock.js';
@@ -6,7 +6,11 @@ import { PROGRAM_CODES } from '../../common/rules/programs.js';
 import { colors, spacing } from '../../common/theme.js';
 import { MembershipCard } from './MembershipCard.js';
 
+// Below this window height the full-size illustration would push the heading out of view.
+const SHORT_WINDOW_HEIGHT = 700;
+
 function CardIllustration() {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const artCard = {
     homeMuseumName: 'Your art museum',
     programs: ['NARM', 'ROAM'],
@@ -15,7 +19,7 @@ function CardIllustration() {
     expiry: `${useToday().getFullYear()}-12-31`,
   };
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View aria-hidden style={[styles.illustration, isShortWindow && styles.smallIllustration]}>
       <MembershipCard
         isCompact
         membership={{ ...artCard, homeMuseumName: 'Your science center' }}
@@ -49,10 +53,11 @@ export function MembershipIntro() {
 
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: spacing.md },
-  illustration: { width: '88%', maxWidth: 320, marginVertical: 20 },
+  illustration: { width: 316, maxWidth: '94%', marginVertical: 20 },
+  smallIllustration: { maxWidth: 316, marginVertical: -50, transform: [{ scale: 0.58 }] },
   backCard: {
     marginHorizontal: spacing.md,
-    marginBottom: -92,
+    marginBottom: -78,
     paddingBottom: 80,
     transform: [{ rotate: '-7deg' }],
   },

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../common/components/Banner.js';
 import { Button } from '../../common/components/Button.js';
+import { Text } from '../../common/components/Text.js';
 import { useIsOnline } from '../../common/hooks/useIsOnline.js';
 import { OFFLINE_MESSAGE } from '../../common/rules/requestErrors.js';
 import { useAddToWallet } from '../hooks/useAddToWallet.js';
@@ -47,7 +49,13 @@ export function PassConfirmation({ membership, passMuseums, isLocating }) {
   const banner = isOnline ? RETRYABLE_BANNERS[outcome] : OFFLINE_BANNER;
   return (
     <>
-      {banner && <Banner {...banner} />}
+      {banner ? (
+        <Banner {...banner} />
+      ) : (
+        <Text variant="secondary" style={styles.disclosure}>
+          {"Sends the details above to Rotunda's server."}
+        </Text>
+      )}
       <Button
         label="Create pass"
         icon="wallet"
@@ -58,3 +66,7 @@ export function PassConfirmation({ membership, passMuseums, isLocating }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  disclosure: { textAlign: 'center' },
+});

@@ -21,13 +21,11 @@ const EMPTY_CARD = {
 };
 
 const localitySchema = pointSchema.partial().extend({ label: z.string().trim() });
-const homeMuseumSchema = pointSchema
-  .partial()
-  .extend({
-    id: z.string(),
-    name: z.string().optional(),
-    locationPrecision: z.string().optional(),
-  });
+const homeMuseumSchema = pointSchema.partial().extend({
+  id: z.string(),
+  name: z.string().optional(),
+  locationPrecision: z.string().optional(),
+});
 
 /** Validates the town and the residence only while the form shows them. */
 function checkLocalities({ homeMuseumName, homeMuseum, homeTown, programs, residence }, context) {

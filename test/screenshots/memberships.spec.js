@@ -1,5 +1,6 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { createMembership, NOW } from '../support/fixtures.js';
+import { pressToast } from '../support/gestures.js';
 import { addCardPhoto, clickButton, pickExpiry } from '../support/membershipPreview.js';
 import { captureScreen, openApp, selectTab, setOffline, test } from '../support/preview.js';
 
@@ -39,8 +40,6 @@ test('first run and form', async ({ page }) => {
   await captureScreen(page, 'memberships-first-run');
   await clickButton(page, 'Add membership');
   await captureScreen(page, 'memberships-form-empty');
-  await clickButton(page, 'Save');
-  await captureScreen(page, 'memberships-form-errors');
   await page.getByLabel('Home museum').fill('milwaukee');
   await captureScreen(page, 'memberships-form-suggestions');
   await clickButton(page, /^Milwaukee Art Museum/);
@@ -57,9 +56,12 @@ test('first run and form', async ({ page }) => {
   await captureScreen(page, 'memberships-form-unlisted-offline');
 });
 
-test('empty card', async ({ page }) => {
+test('empty card and form errors', async ({ page }) => {
   await openCardTab(page, { states: {} });
   await captureScreen(page, 'memberships-card-empty');
+  await clickButton(page, 'Add membership');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'memberships-form-errors');
 });
 
 test('card, photos and desk', async ({ page }) => {
@@ -77,6 +79,8 @@ test('card, photos and desk', async ({ page }) => {
   await captureScreen(page, 'memberships-desk-no-museum');
   await clickButton(page, 'Enlarge the back of your card');
   await captureScreen(page, 'memberships-desk-photo');
+  await clickButton(page, 'Rotate photo');
+  await captureScreen(page, 'memberships-desk-photo-rotated');
 });
 
 test('desk at an excluded museum', async ({ page }) => {
@@ -94,6 +98,8 @@ test('long, expired and unresolved cards', async ({ page }) => {
   await captureScreen(page, 'memberships-card-long-expiring');
   await clickButton(page, 'Show at desk');
   await captureScreen(page, 'memberships-desk-conditional');
+  await page.getByText('Add photos of your card').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'memberships-desk-details');
   await clickButton(page, 'Close');
   await clickButton(page, 'Add to Wallet');
   await captureScreen(page, 'memberships-pass-long');
@@ -122,15 +128,18 @@ test('wallet pass', async ({ page }) => {
   await clickButton(page, 'Create pass');
   await captureScreen(page, 'memberships-pass-failed');
   await page.route('**/pass', (route) => route.fulfill({ status: 503 }), { times: 1 });
-  await page.getByText('Retry').click();
+  await pressToast(page, 'Retry');
   await captureScreen(page, 'memberships-pass-unavailable');
   await clickButton(page, 'Create pass');
   await clickButton(page, 'Add pass');
   await captureScreen(page, 'memberships-pass-added');
 });
 
-test('wallet pass without a location', async ({ page }) => {
+test('wallet pass and desk without a location', async ({ page }) => {
   await openCardTab(page, { location: { state: 'denied' } });
   await clickButton(page, 'Add to Wallet');
   await captureScreen(page, 'memberships-pass-no-location');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Show at desk');
+  await captureScreen(page, 'memberships-desk-no-location');
 });
