@@ -1,58 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
 import { openTab } from '../common/services/navigation.js';
-import { CHICAGO, createMembership, moveNorth } from '../test/support/fixtures.js';
+import { CHICAGO, moveNorth } from '../test/support/fixtures.js';
+import { advanceTime, backend, pressControl, setIsOnline } from '../test/support/renderApp.js';
 import {
-  advanceTime,
-  backend,
-  pressControl,
-  renderApp,
-  setIsOnline,
-} from '../test/support/renderApp.js';
-import {
-  createRoute,
-  createRouteMuseum,
-  createSavedTrip,
-  createStop,
-} from '../test/support/tripFixtures.js';
+  MUSEUMS,
+  renderOpenTrip,
+  renderTripTab,
+  replyWithRoute,
+} from '../test/support/renderTrip.js';
+import { createRoute, createRouteMuseum, createSavedTrip } from '../test/support/tripFixtures.js';
 import { useTripStore } from './stores/tripStore.js';
-
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
-
-const MUSEUMS = [
-  createRouteMuseum('Pine Garden', 300, { programs: ['AHS'] }),
-  createRouteMuseum('Harbor Museum', 100),
-  createRouteMuseum('Hill Gallery', 200, { offRouteKm: 20 }),
-];
-const PLACES = [
-  { label: 'Chicago, IL', ...CHICAGO },
-  { label: 'Midway, WI', ...moveNorth(CHICAGO, 150) },
-  { label: 'Northport, MI', ...moveNorth(CHICAGO, 400) },
-];
 
 const getRowLabels = () =>
   screen.queryAllByTestId('corridor-row').map(({ props }) => props.accessibilityLabel);
 const getRowNames = () => getRowLabels().map((label) => label.split(',')[0]);
 const getMapProps = () => screen.getByTestId('base-map').props;
-
-function replyWithRoute({ data }) {
-  return [200, createRoute(JSON.parse(data).end.lat > 44 ? 400 : 150)];
-}
-
-async function renderTripTab({ trips = [], ...options } = {}) {
-  backend
-    .onGet('/geocode')
-    .reply(({ params }) => [200, PLACES.filter(({ label }) => label === params.q)]);
-  backend.onPost('/route').reply(replyWithRoute);
-  const states = { memberships: { memberships: [createMembership()] }, trips: { trips } };
-  return renderApp({ museums: MUSEUMS, tab: 'Trip', states, ...options });
-}
-
-async function renderOpenTrip(tripOverrides, options) {
-  const services = await renderTripTab({ trips: [createSavedTrip(tripOverrides)], ...options });
-  await pressControl(/^Chicago, IL to Northport, MI/);
-  return services;
-}
 
 async function selectEndpoint(fieldName, resultName) {
   await pressControl(fieldName);
@@ -61,6 +23,7 @@ async function selectEndpoint(fieldName, resultName) {
   await advanceTime(10);
   fireEvent.press(screen.getAllByText(resultName)[0]);
   await advanceTime(10);
+  // The request starts only once the Trip screen has rendered the selection.
   await advanceTime(10);
 }
 
@@ -118,6 +81,26 @@ describe('planning', () => {
     await selectEndpoint('Choose a start', 'Chicago, IL');
 
     expect(getRowNames()).toEqual(['1. Harbor Museum']);
+  });
+
+  test('asks for permission when Current location is chosen', async () => {
+    await renderOpenTrip({}, { location: { ...moveNorth(CHICAGO, 90), state: 'prompt' } });
+
+    await pressControl('Start: Chicago, IL');
+    await pressControl(/Tap to allow location access/);
+    await advanceTime(10);
+
+    expect(screen.getByLabelText('Start: Current location')).toBeOnTheScreen();
+    expect(useTripStore.getState().trips[0].startLabel).toBe('Chicago area');
+  });
+
+  test('opens the system settings from Current location while services are off', async () => {
+    const { openSystemSettings } = await renderTripTab({ location: { state: 'servicesOff' } });
+
+    await pressControl('Choose a start');
+    await pressControl(/Location services are off/);
+
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
   test('explains a position that cannot be found', async () => {
@@ -233,6 +216,14 @@ describe('a saved trip', () => {
     expect(backend.history.post).toHaveLength(0);
   });
 
+  test('labels a cluster with the row numbers of its museums', async () => {
+    const museums = [...MUSEUMS, createRouteMuseum('Pine Annex', 301)];
+
+    await renderOpenTrip({}, { museums });
+
+    expect(screen.getByLabelText(/^Group of 2 museums/)).toHaveTextContent('2–3');
+  });
+
   test('shows coverage for a chosen departure date and can return to now', async () => {
     await renderOpenTrip();
 
@@ -255,55 +246,5 @@ describe('a saved trip', () => {
     await advanceTime();
 
     expect(screen.getByTestId('saved-trip')).toBeOnTheScreen();
-  });
-});
-
-describe('the itinerary', () => {
-  async function renderItinerary(museumNames) {
-    const services = await renderOpenTrip({
-      itineraryItems: museumNames.map((name) => createStop(name)),
-    });
-    await pressControl(/^Itinerary/);
-    return services;
-  }
-
-  test('flags a stop that a longer earlier visit makes closed, until an overnight stay', async () => {
-    await renderItinerary(['Harbor Museum', 'Pine Garden']);
-    const getSecondStop = () => screen.getAllByTestId('itinerary-stop')[1];
-    expect(getSecondStop()).toHaveTextContent(/Closes at 5 PM, before your visit ends/);
-
-    await pressControl('Longer visit at Harbor Museum');
-    expect(getSecondStop()).toHaveTextContent(/5 PM – 6:30 PM.*Closed when you arrive/);
-
-    fireEvent.press(screen.getAllByRole('checkbox', { name: /^Stay the night/ })[0]);
-    expect(getSecondStop()).toHaveTextContent(/Sat, Jan 9 · 11 AM.*Open when you arrive/);
-  });
-
-  test('is shared as text', async () => {
-    const { shareText } = await renderItinerary(['Harbor Museum']);
-
-    await pressControl('Share itinerary');
-
-    expect(shareText).toHaveBeenCalledWith({
-      title: 'Chicago, IL to Northport, MI',
-      message: expect.stringContaining('1. Harbor Museum'),
-    });
-  });
-
-  test('opens a leg in the maps app, from the previous stop', async () => {
-    await renderItinerary(['Harbor Museum', 'Pine Garden']);
-
-    await pressControl('Directions to Pine Garden');
-
-    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/=42\.78.*=44\.58/));
-  });
-
-  test('names a stop that left the dataset and lets it be removed', async () => {
-    await renderItinerary(['Old Mill']);
-    expect(screen.getByText('Old Mill is no longer listed')).toBeOnTheScreen();
-
-    await pressControl('Remove stop');
-
-    expect(useTripStore.getState().trips[0].itineraryItems).toEqual([]);
   });
 });

@@ -32,6 +32,20 @@ export function ClusterPin({ count, coveredCount, conditionalCount }) {
   );
 }
 
+/** A cluster of numbered markers. `label` is their range, such as "4–9". */
+export function RangePin({ label, coveredCount, conditionalCount }) {
+  const tone = getHintBadge({ coveredCount, conditionalCount })?.tone ?? 'neutral';
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View style={[styles.capsule, { borderColor: foreground, backgroundColor: background }]}>
+      <Text variant="badge" color={colors.text} allowFontScaling={false} style={styles.range}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   frame: {
     width: sizes.touchTarget,
@@ -47,7 +61,16 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 2,
   },
+  capsule: {
+    width: sizes.touchTarget,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+  },
   count: { fontSize: 13 },
+  range: { fontSize: 11 },
   hint: {
     position: 'absolute',
     top: 0,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../../common/theme.js';
 import { COVERAGE_BADGES } from '../../memberships/rules/coverageBadges.js';
-import { ClusterPin } from './ClusterPin.js';
+import { ClusterPin, RangePin } from './ClusterPin.js';
 import { DotPin, MapPin } from './MapPin.js';
 import { RouteEndPin, RouteStartPin, UserLocationPin } from './ReferencePins.js';
 
@@ -36,15 +36,29 @@ function describeMarkerPin({ type, marker }, onMarkerPress) {
   };
 }
 
+// Longer numbers make a range wider than a pin.
+const MAX_RANGE_END = 99;
+
+/** Returns "4–9" for consecutive marker labels, otherwise the lowest as "4+". */
+function formatLabelRange(markers) {
+  const numbers = markers.map(({ label }) => Number(label));
+  const first = Math.min(...numbers);
+  const last = Math.max(...numbers);
+  const isConsecutive = last - first + 1 === numbers.length;
+  return isConsecutive && last <= MAX_RANGE_END ? `${first}–${last}` : `${first}+`;
+}
+
 function describeClusterPin({ cluster, count, coveredCount, conditionalCount }, onClusterPress) {
   const labelParts = [
     `Group of ${count} museums`,
     coveredCount > 0 && `${coveredCount} covered`,
     conditionalCount > 0 && `${conditionalCount} to confirm`,
   ];
+  // Beside numbered pins, a count would read as another pin's number.
+  const label = cluster.markers[0].label && formatLabelRange(cluster.markers);
   return {
-    Component: ClusterPin,
-    props: { count, coveredCount, conditionalCount },
+    Component: label ? RangePin : ClusterPin,
+    props: { count, coveredCount, conditionalCount, label },
     accessibilityLabel: labelParts.filter(Boolean).join(', '),
     onPress: () => onClusterPress(cluster),
   };

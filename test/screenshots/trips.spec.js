@@ -1,6 +1,7 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { NOW } from '../support/fixtures.js';
 import { captureScreen, expect, setOffline, test } from '../support/preview.js';
+import { createSavedTrip, createStop } from '../support/tripFixtures.js';
 import {
   getButton,
   openTripTab,
@@ -107,4 +108,28 @@ test('trip with location denied and an expiring card', async ({ page }) => {
   await page.getByRole('radio', { name: 'Tomorrow morning' }).click();
   await toggleSheet(page);
   await captureScreen(page, 'trip-expired');
+});
+
+test('trip with long names, an overnight stay and an unlisted stop', async ({ page }) => {
+  const longName = 'The Northern Great Lakes Museum of Maritime History and Decorative Art';
+  const trip = createSavedTrip({
+    distanceKm: 200,
+    endLabel: longName,
+    departureAt: '2027-01-09T23:00:00.000Z',
+    itineraryItems: [
+      createStop(longName),
+      createStop('Milwaukee Art Museum', {
+        museumId: 'milwaukee-art-museum-wi',
+        isOvernight: true,
+      }),
+    ],
+  });
+  await openTripTab(page, { states: { ...createSampleStates(NOW), trips: { trips: [trip] } } });
+  await captureScreen(page, 'trip-saved-long-text');
+
+  await page.getByTestId('saved-trip').click();
+  await getButton(page, /^Itinerary/).click();
+  await captureScreen(page, 'trip-itinerary-long-text');
+  await getButton(page, 'Share itinerary').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trip-itinerary-overnight');
 });

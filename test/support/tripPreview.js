@@ -20,7 +20,7 @@ export async function selectEndpoint(page, field, label) {
 }
 
 export async function waitForRoute(page) {
-  await expect(getButton(page, /on the way/)).toBeVisible();
+  await expect(getButton(page, /on the way/)).toBeInViewport();
   await expect(page.getByText('Finding the new route…')).toBeHidden();
 }
 

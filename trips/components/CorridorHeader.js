@@ -52,7 +52,7 @@ export function CorridorHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: -spacing.xs, paddingBottom: spacing.sm },
+  header: { paddingBottom: spacing.sm },
   title: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

@@ -57,7 +57,7 @@ export const CorridorRow = memo(function CorridorRow({
         label={`${item ? 'Remove' : 'Add'} stop at ${museum.name}`}
         variant={item ? 'primary' : 'filled'}
         style={styles.button}
-        onPress={() => (item ? stopActions.removeItem(item) : stopActions.addMuseum(museum))}
+        onPress={() => stopActions.toggleEntry(entry)}
       />
     </TimelineRow>
   );

@@ -19,7 +19,6 @@ import {
   formatItinerarySummary,
 } from '../rules/itineraryText.js';
 import { getRouteRegion } from '../rules/routeGeometry.js';
-import { formatTripTitle } from '../rules/tripText.js';
 import { DeparturePill } from './DeparturePill.js';
 import { ItineraryTimeline } from './ItineraryTimeline.js';
 
@@ -66,7 +65,7 @@ export function ItineraryDetails({ trip }) {
       />
       <View style={styles.titles}>
         <Text variant="heading" role="heading">
-          {formatTripTitle(trip)}
+          {`Trip to ${trip.endLabel}`}
         </Text>
         <Text variant="secondary">{formatItinerarySummary(plan, units)}</Text>
         <DeparturePill tripId={trip.id} departureDate={plan.departureDate} />

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../common/components/IconButton.js';
 import { spacing } from '../../common/theme.js';
@@ -15,11 +15,14 @@ export function RouteMap({ geometry, entries, padding, onOpenMuseum }) {
   const mapRef = useRef(null);
   const position = useDevicePosition();
   const markers = useMemo(() => entries.map(createMarker), [entries]);
-  const region = useMemo(() => getRouteRegion(geometry), [geometry]);
+  const [initialRegion] = useState(() => getRouteRegion(geometry, markers));
+  const fitRoute = () => mapRef.current.moveToRegion(getRouteRegion(geometry, markers));
 
+  // Only a new route moves the camera; `markers` also change with every filter and clock tick.
+  const handleRouteChange = useEffectEvent(fitRoute);
   useEffect(() => {
-    mapRef.current.moveToRegion(region);
-  }, [region]);
+    handleRouteChange();
+  }, [geometry]);
 
   return (
     <>
@@ -27,7 +30,7 @@ export function RouteMap({ geometry, entries, padding, onOpenMuseum }) {
         ref={mapRef}
         accessibilityLabel="Route map"
         style={StyleSheet.absoluteFill}
-        initialRegion={region}
+        initialRegion={initialRegion}
         route={geometry}
         markers={markers}
         userLocation={position}
@@ -39,7 +42,7 @@ export function RouteMap({ geometry, entries, padding, onOpenMuseum }) {
         label="Show the whole route"
         variant="floating"
         style={[styles.fitButton, { bottom: padding.bottom + spacing.md }]}
-        onPress={() => mapRef.current.moveToRegion(getRouteRegion(geometry))}
+        onPress={fitRoute}
       />
     </>
   );

@@ -25,8 +25,7 @@ function TripIntroduction({ endpoints }) {
         Museums on your way
       </Text>
       <Text color={colors.secondary} style={styles.centeredText}>
-        See which ones along your drive honour your card, and whether they’re open when you get
-        there.
+        {"See which ones honour your card, and whether they're open when you arrive."}
       </Text>
       <Button
         label="Plan a trip"
@@ -65,7 +64,7 @@ export function TripHome({ planner }) {
           <Banner
             icon="cloud-offline-outline"
             title={OFFLINE_MESSAGE}
-            message="New routes are planned online. Saved trips still open."
+            message="Until you're online, only saved trips open."
           />
         )}
         {planner.isPending ? (
@@ -79,8 +78,8 @@ export function TripHome({ planner }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: 0 },
-  introduction: { gap: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.gutter, padding: spacing.gutter, paddingTop: 0 },
+  introduction: { flexGrow: 1, gap: spacing.sm },
   heading: { marginTop: spacing.md, textAlign: 'center' },
   centeredText: { textAlign: 'center' },
   button: { marginTop: spacing.md },

@@ -24,7 +24,13 @@ function Anchor({ x, y, children }) {
 export function TripIllustration() {
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         <Path d={LAKE_PATH} fill={mapColors.water} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={RIVER_PATH} stroke={mapColors.water} strokeWidth={7} />
@@ -49,7 +55,7 @@ export function TripIllustration() {
       <Anchor x={326} y={42}>
         <RouteEndPin />
       </Anchor>
-      <Anchor x={150} y={60}>
+      <Anchor x={150} y={58}>
         <Badge label="Open when you arrive" icon="time" tone="positive" />
       </Anchor>
     </View>
@@ -59,7 +65,9 @@ export function TripIllustration() {
 const styles = StyleSheet.create({
   frame: {
     ...surfaces.card,
-    aspectRatio: WIDTH / HEIGHT,
+    flexGrow: 1,
+    minHeight: 126,
+    maxHeight: 280,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: mapColors.land,

@@ -8,8 +8,9 @@ import { addStop, removeStop, updateStop } from '../stores/tripStore.js';
 export function useStopActions(tripId) {
   return useMemo(
     () => ({
-      addMuseum(museum) {
-        addStop(tripId, createItineraryItem(museum.id, museum.name));
+      toggleEntry({ museum, item }) {
+        if (item) removeStop(tripId, museum.id);
+        else addStop(tripId, createItineraryItem(museum.id, museum.name));
         Haptics.selectionAsync();
       },
       updateItem: (item, changes) => updateStop(tripId, item.museumId, changes),

@@ -22,6 +22,7 @@ export function simplifyGeometry(geometry) {
   return points.map(({ x, y }) => [roundCoordinate(x), roundCoordinate(y)]);
 }
 
-export function getRouteRegion(geometry) {
-  return getRegionForPoints(geometry.map(([lon, lat]) => ({ lat, lon })));
+/** Returns the map region that contains `geometry` and the `{ lat, lon }` `markers`. */
+export function getRouteRegion(geometry, markers = []) {
+  return getRegionForPoints(geometry.map(([lon, lat]) => ({ lat, lon })).concat(markers));
 }
