@@ -63,7 +63,7 @@ export function PrivacyScreen() {
         icon="lock-closed"
         tone="positive"
         title="Your records stay on this phone"
-        message="Rotunda has no account, ads or tracking. Everything that leaves this phone is listed here."
+        message="Rotunda has no account, ads or tracking. Everything it sends is listed here."
         style={styles.introduction}
       />
       {SECTIONS.map(({ title, footnote, rows }) => (

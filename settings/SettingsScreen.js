@@ -32,7 +32,7 @@ export function SettingsScreen({ navigation }) {
           <ListRow
             icon="ribbon-outline"
             title="Data credits"
-            subtitle="Where the information comes from"
+            subtitle="Sources and licences"
             onPress={() => navigation.navigate('Credits')}
           />
         </ListGroup>

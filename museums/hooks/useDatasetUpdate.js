@@ -25,7 +25,7 @@ export function useDatasetUpdate() {
     const message = describeDatasetUpdate(result);
     setOutcome({ isUpToDate, message });
     if (isUpToDate) AccessibilityInfo.announceForAccessibility(message);
-    else showRetryToast("Museum data wasn't updated.", onRetry);
+    else showRetryToast(message, onRetry);
   });
 
   function startUpdate() {

@@ -13,7 +13,7 @@ function ImportFailure({ preview, pickBackup, isReading }) {
       icon="document-outline"
       tone="warning"
       title="This file can't be imported"
-      message={describeImportFailure(preview.status)}
+      message={describeImportFailure(preview)}
       action={{ label: 'Choose another file', isBusy: isReading, onPress: pickBackup }}
     />
   );

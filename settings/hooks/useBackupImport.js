@@ -29,7 +29,7 @@ async function applyBackup(files, backup) {
   return isSaved;
 }
 
-/** `preview` is `{ status, backup?, summary? }` for the picked file, until it is closed. */
+/** `preview` is the picked file's `parseBackup` result, with a `summary` if it is valid. */
 export function useBackupImport() {
   const { files, fileTransfer } = useServices();
   const [preview, setPreview] = useState(null);
@@ -42,9 +42,10 @@ export function useBackupImport() {
       return;
     }
     hideToast();
-    const { status, backup } = await readPickedBackup(fileTransfer);
-    if (status === 'canceled') return;
-    setPreview({ status, backup, summary: backup && summarizeImport(getRecords(), backup) });
+    const result = await readPickedBackup(fileTransfer);
+    if (result.status === 'canceled') return;
+    const summary = result.backup && summarizeImport(getRecords(), result.backup);
+    setPreview({ ...result, summary });
   });
 
   const [importBackup, isImporting] = useExclusiveAction(async () => {

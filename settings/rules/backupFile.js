@@ -65,7 +65,10 @@ export function serializeBackup({ records, photos, now }) {
   return new TextEncoder().encode(text).length <= MAX_BACKUP_BYTES ? text : undefined;
 }
 
-/** Returns `{ status: 'valid', backup }`, or a `status` of `notBackup`, `newerVersion` or `corrupt`. */
+/**
+ * Returns `{ status: 'valid', backup }`, or a `status` of `notBackup`, `newerVersion` or `corrupt`.
+ * A corrupt file that is well-formed JSON also has the `issuePath` of its first invalid value.
+ */
 export function parseBackup(text) {
   if (!text.includes(`"${BACKUP_FORMAT}"`)) return { status: 'notBackup' };
   try {
@@ -73,7 +76,7 @@ export function parseBackup(text) {
     const content = JSON.parse(text.trim());
     if (headerSchema.parse(content).version > BACKUP_VERSION) return { status: 'newerVersion' };
     return { status: 'valid', backup: backupSchema.parse(content) };
-  } catch {
-    return { status: 'corrupt' };
+  } catch (error) {
+    return { status: 'corrupt', issuePath: error.issues?.[0].path };
   }
 }

@@ -3,16 +3,28 @@ import { MAX_SAVED_TRIP_COUNT } from '../../trips/rules/savedTrips.js';
 import { MAX_BACKUP_MB } from './backupFile.js';
 import { describeStores } from './storageFaults.js';
 
+const CORRUPT_FILE_ADVICE = 'Export a new backup and import it without editing it.';
 const IMPORT_FAILURE_REASONS = {
   notBackup: "It isn't a Rotunda backup. Look for a file whose name starts with “Rotunda backup”.",
-  corrupt: 'It is damaged or incomplete. Export a new backup and try that one.',
+  corrupt: `It is damaged or incomplete. ${CORRUPT_FILE_ADVICE}`,
   newerVersion: 'It was made by a newer version of Rotunda. Update the app and try again.',
   tooLarge: `It is over ${MAX_BACKUP_MB} MB, which is larger than any Rotunda backup.`,
   readFailed: "It couldn't be opened. If it's in a cloud drive, download it to this phone first.",
 };
 
-export function describeImportFailure(status) {
-  return `${IMPORT_FAILURE_REASONS[status]} Nothing was changed.`;
+const RECORD_LABELS = {
+  memberships: 'Card',
+  photos: 'Photo',
+  listEntries: 'List entry',
+  visits: 'Visit',
+  trips: 'Trip',
+};
+
+export function describeImportFailure({ status, issuePath: [collection, index] = [] }) {
+  const reason = Number.isInteger(index)
+    ? `${RECORD_LABELS[collection]} ${index + 1} in it is damaged. ${CORRUPT_FILE_ADVICE}`
+    : IMPORT_FAILURE_REASONS[status];
+  return `${reason} Nothing was changed.`;
 }
 
 /** Returns "3 new, 1 updated", or the empty string if nothing changes. */
