@@ -4,17 +4,22 @@ import { FlexWidget, TextWidget } from 'react-native-android-widget';
 import { categoryColors, colors, radii, spacing, tones } from '../../common/theme.js';
 import { CATEGORIES } from '../../museums/rules/categories.js';
 
-// The size at which the layout fits with a scale of 1.
-const BASE_WIDTH_DP = 310;
-const BASE_HEIGHT_DP = 140;
+// The sizes in dp at which rows of two and of three lines fit with a scale of 1.
+const TWO_LINE_SIZE = { width: 330, height: 150 };
+const THREE_LINE_SIZE = { width: 280, height: 200 };
 const MIN_SCALE = 0.85;
 const MAX_SCALE = 1.4;
-const TILE_SIZE_DP = 30;
+const TILE_SIZE_DP = 32;
 
 /** The widget is a bitmap of a fixed size, so its text follows that size and not the font scale. */
-function getScale(width, height) {
-  const fittedScale = Math.min(width / BASE_WIDTH_DP, height / BASE_HEIGHT_DP);
-  return Math.min(MAX_SCALE, Math.max(MIN_SCALE, fittedScale));
+function getLayout(width, height) {
+  const hasThreeLines = height >= THREE_LINE_SIZE.height * MIN_SCALE;
+  const baseSize = hasThreeLines ? THREE_LINE_SIZE : TWO_LINE_SIZE;
+  const fittedScale = Math.min(width / baseSize.width, height / baseSize.height);
+  const scale = Math.min(MAX_SCALE, Math.max(MIN_SCALE, fittedScale));
+  // In a narrow two-line row the tile would truncate the closing time.
+  const hasTile = hasThreeLines || width >= (baseSize.width + TILE_SIZE_DP) * scale;
+  return { scale, hasThreeLines, hasTile };
 }
 
 function Label({ text, size, color = colors.secondary, style }) {
@@ -66,7 +71,8 @@ function Subtitle({ subtitle: { text, tone }, size }) {
   );
 }
 
-function MuseumRow({ row, scale }) {
+function MuseumRow({ row, layout: { scale, hasThreeLines, hasTile } }) {
+  const coverageLabel = <CoverageLabel coverage={row.coverage} size={11 * scale} />;
   return (
     <FlexWidget
       clickAction="OPEN_URI"
@@ -74,7 +80,7 @@ function MuseumRow({ row, scale }) {
       accessibilityLabel={row.accessibilityLabel}
       style={styles.row}
     >
-      <CategoryTile category={row.category} scale={scale} />
+      {hasTile && <CategoryTile category={row.category} scale={scale} />}
       <FlexWidget style={styles.rowText}>
         <FlexWidget style={styles.line}>
           <FlexWidget style={styles.flexible}>
@@ -84,8 +90,9 @@ function MuseumRow({ row, scale }) {
         </FlexWidget>
         <FlexWidget style={styles.line}>
           <Subtitle subtitle={row.subtitle} size={11 * scale} />
-          {row.coverage && <CoverageLabel coverage={row.coverage} size={11 * scale} />}
+          {!hasThreeLines && coverageLabel}
         </FlexWidget>
+        {hasThreeLines && coverageLabel}
       </FlexWidget>
     </FlexWidget>
   );
@@ -120,7 +127,8 @@ function EmptyState({ model: { url, title, message }, scale }) {
  * plain functions: they cannot use hooks, fragments or a null result.
  */
 export function AndroidWidget({ model, now, width, height }) {
-  const scale = getScale(width, height);
+  const layout = getLayout(width, height);
+  const { scale } = layout;
   if (model.rows.length === 0) return <EmptyState model={model} scale={scale} />;
 
   const timestampText = `As of ${format(now, 'MMM d, h:mm a')}`;
@@ -128,7 +136,7 @@ export function AndroidWidget({ model, now, width, height }) {
     <Surface
       url={model.url}
       accessibilityLabel={`${model.title}. ${timestampText}`}
-      style={height < BASE_HEIGHT_DP ? styles.compactList : styles.list}
+      style={height < TWO_LINE_SIZE.height ? styles.compactList : styles.list}
     >
       <FlexWidget style={styles.line}>
         <FlexWidget style={styles.flexible}>
@@ -138,7 +146,7 @@ export function AndroidWidget({ model, now, width, height }) {
         <Label text={timestampText} size={11 * scale} />
       </FlexWidget>
       {model.rows.map((row) => (
-        <MuseumRow key={row.url} row={row} scale={scale} />
+        <MuseumRow key={row.url} row={row} layout={layout} />
       ))}
     </Surface>
   );
@@ -153,11 +161,11 @@ const styles = {
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  list: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  list: { paddingTop: spacing.md, paddingBottom: spacing.sm, flexGap: 3 },
   compactList: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   emptyState: { alignItems: 'center', justifyContent: 'center', flexGap: spacing.xs },
   row: { flex: 1, width: 'match_parent', height: 0, flexDirection: 'row', alignItems: 'center' },
-  rowText: { flex: 1, width: 0, marginLeft: spacing.sm },
+  rowText: { flex: 1, width: 0 },
   line: { width: 'match_parent', flexDirection: 'row', alignItems: 'center' },
   inline: { flexDirection: 'row', alignItems: 'center' },
   flexible: {
@@ -167,7 +175,12 @@ const styles = {
     alignItems: 'center',
     marginRight: spacing.sm,
   },
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.badge },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: spacing.sm,
+    borderRadius: radii.badge,
+  },
   glyph: { fontFamily: 'Ionicons' },
   strong: { fontWeight: '600' },
 };

@@ -10,6 +10,7 @@ import {
   foregroundStyle,
   frame,
   lineLimit,
+  minimumScaleFactor,
   padding,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
@@ -29,7 +30,10 @@ export function IosWidget(props, environment) {
   // iOS 16 has neither content margins nor `containerBackground`.
   const legacyBackground = environment.widgetContentMargins ? 'clear' : palette.background;
 
-  function renderText(text, { size = 11, weight = 'regular', color, isFixed = false }) {
+  function renderText(
+    text,
+    { size = 11, weight = 'regular', color, isFixed = false, minScale = 1 },
+  ) {
     if (!text) return null;
     return (
       <Text
@@ -37,6 +41,7 @@ export function IosWidget(props, environment) {
           font({ size, weight }),
           foregroundStyle(color),
           lineLimit(1),
+          minimumScaleFactor(minScale),
           fixedSize({ horizontal: isFixed, vertical: false }),
         ]}
       >
@@ -76,7 +81,7 @@ export function IosWidget(props, environment) {
             </HStack>
             <HStack spacing={3}>
               {subtitle.dotColor && renderSymbol('circle.fill', 6, subtitle.dotColor)}
-              {renderText(subtitle.text, { color: subtitle.color })}
+              {renderText(subtitle.text, { color: subtitle.color, minScale: 0.8 })}
               <Spacer minLength={2} />
               {coverage && renderSymbol(coverage.symbol, 10, coverage.color)}
               {renderText(coverage?.label, {
