@@ -14,6 +14,9 @@ import {
   readSimulatedLocation,
   writeSimulatedLocation,
 } from './simulatedLocation.js';
+import { WidgetPreview } from './WidgetPreview.js';
+
+const CONTROLS_WIDTH = 330;
 
 function initializeLocation() {
   writeSimulatedLocation(readSimulatedLocation() ?? LOCATION_PRESETS.Chicago);
@@ -69,6 +72,8 @@ export function PreviewFrame() {
           />
           <Button label="Fresh install" variant="secondary" onPress={() => replaceStoredData({})} />
         </Panel>
+        <Text variant="secondary">Home Screen widget (Android layout)</Text>
+        <WidgetPreview width={CONTROLS_WIDTH} height={200} />
       </View>
     </View>
   );
@@ -92,7 +97,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     backgroundColor: colors.control,
   },
-  controls: { width: 300, gap: spacing.gutter },
+  controls: { width: CONTROLS_WIDTH, maxHeight: '100%', overflowY: 'auto', gap: spacing.gutter },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
