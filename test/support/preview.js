@@ -46,6 +46,15 @@ export async function openApp(
   await page.getByRole('button').first().waitFor();
 }
 
+/** A string `name` must equal the whole accessible name; a RegExp may match a part of it. */
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function clickButton(page, name) {
+  return getButton(page, name).click();
+}
+
 export function selectTab(page, tabName) {
   return page.getByRole('tab', { name: tabName }).click();
 }
@@ -54,6 +63,23 @@ export async function setOffline(page, isOffline) {
   await page.context().setOffline(isOffline);
   // NetInfo listens to the Network Information API, which offline emulation does not notify.
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
+
+/**
+ * Approximates 200% system text until the page reloads, by doubling every `StyleSheet` font size.
+ * The browser ignores `maxFontSizeMultiplier` and `allowFontScaling`, so capped text also doubles.
+ */
+export async function enlargeText(page) {
+  await page.evaluate(() => {
+    const { cssRules } = document.getElementById('react-native-stylesheet').sheet;
+    for (const { style } of [...cssRules].filter((rule) => rule.style)) {
+      for (const property of ['fontSize', 'lineHeight']) {
+        if (style[property].endsWith('px')) style[property] = `calc(2 * ${style[property]})`;
+      }
+    }
+  });
+  // Tab labels do not scale on a phone.
+  await page.addStyleTag({ content: '[role="tab"] > [dir] { zoom: 0.5; }' });
 }
 
 export async function expectNoAccessibilityViolations(page) {
