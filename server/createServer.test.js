@@ -55,7 +55,13 @@ describe('GET /geocode', () => {
     const response = await sendGet('/geocode?q=60601');
 
     assert.deepEqual(response.json(), [
-      { label: 'Chicago, IL 60601', lat: 41.8858, lon: -87.6181, kind: 'postalCode' },
+      {
+        label: 'Chicago, IL 60601',
+        lat: 41.8858,
+        lon: -87.6181,
+        kind: 'postalCode',
+        isUnambiguous: true,
+      },
     ]);
   });
 

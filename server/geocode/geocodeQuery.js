@@ -1,5 +1,5 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { findQualifiedTowns, searchNames } from './nameSearch.js';
+import { findExactNames, findQualifiedTowns, searchNames } from './nameSearch.js';
 import { getQualifierKey, getSearchKey, tokenizeText } from './searchKey.js';
 
 const MAX_RESULT_COUNT = 8;
@@ -75,14 +75,35 @@ function searchWithPostalCode(gazetteer, match) {
   return town ? [town, postalEntry] : [postalEntry];
 }
 
-/** Returns the best matches for `query` as `{ label, lat, lon, kind }`, best first. */
+/** Returns the only entry that `text` names without a completion or a correction, or undefined. */
+function findUnambiguousEntry(gazetteer, text, entries) {
+  const getOnlyEntry = (candidates) => (candidates.length === 1 ? candidates[0] : undefined);
+  if (entries.some(({ kind }) => kind === 'postalCode')) return getOnlyEntry(entries);
+
+  const nameText = text.replace(POSTAL_CODE_PATTERN, ' ');
+  const namedEntries = findExactNames(gazetteer, tokenizeText(nameText));
+  return getOnlyEntry(
+    namedEntries.length > 0 ? namedEntries : findAddressTowns(gazetteer, nameText),
+  );
+}
+
+function createPlace({ label, lat, lon, kind, areaCode }) {
+  return { label, lat, lon, kind, ...(areaCode && { areaCode }) };
+}
+
+/**
+ * Returns the best matches for `query` as `{ label, lat, lon, kind, areaCode? }`, best first. The
+ * first also has `isUnambiguous: true` if `query` can mean no other place.
+ */
 export function geocodeQuery(gazetteer, query) {
   const text = query.normalize('NFKC');
   const postalCodeMatch = [...text.matchAll(POSTAL_CODE_PATTERN)].at(-1);
   const entries = postalCodeMatch
     ? searchWithPostalCode(gazetteer, postalCodeMatch)
     : searchText(gazetteer, text);
-  return entries
-    .slice(0, MAX_RESULT_COUNT)
-    .map(({ label, lat, lon, kind }) => ({ label, lat, lon, kind }));
+  const places = entries.slice(0, MAX_RESULT_COUNT).map(createPlace);
+  if (places.length > 0 && findUnambiguousEntry(gazetteer, text, entries) === entries[0]) {
+    places[0].isUnambiguous = true;
+  }
+  return places;
 }

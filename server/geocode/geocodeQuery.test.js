@@ -109,11 +109,25 @@ describe('results', () => {
     });
   }
 
+  for (const [query, expectedAreaCode] of [
+    ['Texas', 'US-TX'],
+    ['CA', 'US-CA'],
+    ['Ontario, Canada', 'CA-ON'],
+    ['Canada', 'CA'],
+    ['U.S.A.', 'US'],
+    ['México', 'MX'],
+    ['Chicago', undefined],
+    ['K0A 1A0', undefined],
+  ]) {
+    test(`gives "${query}" the areaCode ${expectedAreaCode}`, () => {
+      assert.equal(geocodeQuery(gazetteer, query)[0].areaCode, expectedAreaCode);
+    });
+  }
+
   for (const query of [
     'zzzzqq',
     '!!!',
     '北京',
-    'USA',
     'Paris, France',
     '6060',
     '10001 Main St',
@@ -145,5 +159,37 @@ describe('postal code coordinates', () => {
     test(`locates ${query} within 10 km of its addresses`, () => {
       assert.ok(getDistanceKm(geocodeQuery(gazetteer, query)[0], expectedPoint) < 10);
     });
+  }
+});
+
+describe('isUnambiguous', () => {
+  const getUnambiguousLabel = (query) =>
+    geocodeQuery(gazetteer, query).find((place) => place.isUnambiguous)?.label;
+
+  for (const [query, expectedLabel] of [
+    ['Saint Louis MO', 'St. Louis, MO'],
+    ['Ft. Wayne, Ind.', 'Fort Wayne, IN'],
+    ['Lacrosse WI', 'La Crosse, WI'],
+    ['NYC', 'New York, NY'],
+    ['Bronx NY', 'The Bronx, NY'],
+    ['Chicago', 'Chicago, IL'],
+    ['Springfield, Illinois', 'Springfield, IL'],
+    ['12 Main St, Dayton, OH', 'Dayton, OH'],
+    ['Almonte ON K0A 1A0', 'Almonte, ON'],
+    ['53202', 'Milwaukee, WI 53202'],
+  ]) {
+    test(`is set for ${query}`, () => assert.equal(getUnambiguousLabel(query), expectedLabel));
+  }
+
+  for (const [description, query] of [
+    ['a shared name', 'Springfield'],
+    ['a name shared with a state', 'New York'],
+    ['a misspelling', 'Milwakee'],
+    ['a prefix', 'Milwauke'],
+    ['a different state code', 'Indianapolis OH'],
+    ['a contradictory postal code', 'Dayton OH 90210'],
+  ]) {
+    test(`is not set for ${description}`, () =>
+      assert.equal(getUnambiguousLabel(query), undefined));
   }
 });

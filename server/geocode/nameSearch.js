@@ -12,8 +12,6 @@ const MIN_TYPO_KEY_LENGTH = 4;
 const MIN_DOUBLE_TYPO_KEY_LENGTH = 10;
 const MAX_TOKEN_COUNT = 14;
 const MAX_KEY_LENGTH = 90;
-// These would otherwise match hamlets, such as Canada, KY.
-const COUNTRY_ONLY_KEYS = ['us', 'usa', 'canada'];
 // BC and NL each stand for a Canadian and a Mexican region. A larger set is a whole country.
 const MAX_REGION_COUNT_PER_CODE = 2;
 
@@ -112,7 +110,6 @@ function rankMatches(matches) {
 
 /** Returns the towns and regions that match `tokens`, best first. */
 export function searchNames(gazetteer, tokens) {
-  if (COUNTRY_ONLY_KEYS.includes(tokens.join(''))) return [];
   const hasNumber = tokens.some((token) => /^\d+$/.test(token));
   const parseQualifier = hasNumber ? parseExactQualifier : parseApproximateQualifier;
   const interpretations = listInterpretations(gazetteer, tokens, parseQualifier);
@@ -122,6 +119,15 @@ export function searchNames(gazetteer, tokens) {
   ]);
   const typoMatches = hasNumber ? [] : findTypoMatches(gazetteer, interpretations, literalMatches);
   return rankMatches([...literalMatches, ...typoMatches]);
+}
+
+/** Returns the towns and regions whose whole name is `tokens`, apart from a trailing qualifier. */
+export function findExactNames(gazetteer, tokens) {
+  return rankMatches(
+    listInterpretations(gazetteer, tokens, parseApproximateQualifier).flatMap((interpretation) =>
+      findExactMatches(gazetteer, interpretation),
+    ),
+  );
 }
 
 /** Returns the towns for which `tokens` is exactly a name followed by a region. */
