@@ -23,13 +23,22 @@ async function findKeys(prefix) {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export async function readValue(key) {
+/** Resolves to the chunks of the value at `key`, with null for each chunk that is missing. */
+async function readChunks(key) {
   const row = await AsyncStorage.getItem(key);
-  if (!row?.startsWith(CHUNK_LIST_PREFIX)) return row;
+  if (row === null) return [];
+  if (!row.startsWith(CHUNK_LIST_PREFIX)) return [row];
 
   const chunkKeys = row.slice(CHUNK_LIST_PREFIX.length).split(',');
-  const chunks = await Promise.all(chunkKeys.map((chunkKey) => AsyncStorage.getItem(chunkKey)));
-  return chunks.join('');
+  return Promise.all(chunkKeys.map((chunkKey) => AsyncStorage.getItem(chunkKey)));
+}
+
+/** Resolves to null if `key` has no value. Rejects if the value is incomplete. */
+export async function readValue(key) {
+  const chunks = await readChunks(key);
+  // The remaining chunks can form valid JSON, which would hide the loss.
+  if (chunks.includes(null)) throw new Error(`Chunk ${chunks.indexOf(null)} of ${key} is missing`);
+  return chunks.length > 0 ? chunks.join('') : null;
 }
 
 /** The row at `key` is replaced last, so an interrupted write leaves the previous value whole. */
@@ -45,10 +54,10 @@ export async function writeValue(key, text) {
   if (obsoleteKeys.length > 0) await AsyncStorage.multiRemove(obsoleteKeys);
 }
 
-/** Copies the value at `key` to a new key that only `deleteValue` removes. */
+/** Copies every remaining chunk of the value at `key` to a new key that only `deleteValue` removes. */
 export async function archiveValue(key) {
-  const text = await readValue(key);
-  if (text !== null) await writeValue(`${key}:archive:${randomUUID()}`, text);
+  const chunks = await readChunks(key);
+  if (chunks.length > 0) await writeValue(`${key}:archive:${randomUUID()}`, chunks.join(''));
 }
 
 /** Deletes the value at `key` with its chunks and archived copies. */

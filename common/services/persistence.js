@@ -1,5 +1,11 @@
 import { create } from 'zustand';
-import { NewerVersionError, parseState, serializeState } from '../rules/storedState.js';
+import {
+  mergeChanges,
+  NewerVersionError,
+  parseState,
+  serializeState,
+  validateChanges,
+} from '../rules/storedState.js';
 import { archiveValue, deleteValue, readValue, writeValue } from './keyValueStorage.js';
 
 /** Maps a store's name to `unreadable`, `newerVersion`, `writeFailed` or undefined. */
@@ -13,7 +19,7 @@ const persistersByStore = new Map();
  */
 class StorePersister {
   isWritable = false;
-  savedState = undefined;
+  savedState = {};
   lastOperation = Promise.resolve();
 
   constructor(store, definition) {
@@ -39,6 +45,8 @@ class StorePersister {
 
   async writeState() {
     const state = this.store.getState();
+    // One invalid record would make the whole value unreadable at the next launch.
+    validateChanges(state, this.savedState, this.definition.schema);
     await writeValue(this.key, serializeState(state, this.definition.version));
     return this.markSaved(state);
   }
@@ -50,13 +58,28 @@ class StorePersister {
     return true;
   }
 
+  /** Keeps the changes made while `storedState` could not be read. */
+  applyStoredState(storedState) {
+    const { mergeStates = mergeChanges } = this.definition;
+    const initialState = this.store.getInitialState();
+    this.store.setState(
+      (state) =>
+        state === initialState
+          ? storedState
+          : { ...storedState, ...mergeStates(storedState, state, initialState) },
+      true,
+    );
+  }
+
   load() {
     return this.enqueueOperation('unreadable', async () => {
       // Android can remount the app in a live process, where memory is newer than storage.
       if (this.isWritable) return true;
       const text = await readValue(this.key);
-      if (text !== null) this.store.setState(parseState(text, this.definition));
-      return this.markSaved(this.store.getState());
+      const storedValues = text === null ? {} : parseState(text, this.definition);
+      const storedState = { ...this.store.getInitialState(), ...storedValues };
+      this.applyStoredState(storedState);
+      return this.markSaved(storedState);
     });
   }
 
@@ -98,6 +121,8 @@ class StorePersister {
  * @param {object} definition.initialState
  * @param {object} [definition.migrations] `migrations[n]` converts version `n` to `n + 1`.
  * @param {string[]} [definition.impersonalKeys] State keys that `eraseStores` keeps.
+ * @param {Function} [definition.mergeStates] Combines `(storedState, unsavedState)` when a read
+ *   succeeds after the state has changed. The default is `mergeChanges`.
  */
 export function createPersistentStore({ initialState, impersonalKeys = [], ...definition }) {
   const store = create(() => initialState);
@@ -125,7 +150,7 @@ export function retryStores() {
   return runForEachPersister(async (persister) => (await persister.load()) && persister.save());
 }
 
-/** Sets aside a copy of each unreadable value, so that its store can save again. */
+/** Archives a copy of each unreadable value, so that its store can save again. */
 export function archiveUnreadableStores() {
   const faults = useStorageFaults.getState();
   return runForEachPersister(

@@ -94,6 +94,78 @@ describe.each([
   });
 });
 
+describe('a retry after a failed read', () => {
+  async function failLoad() {
+    AsyncStorage.getItem.mockRejectedValueOnce(new Error('Database is locked'));
+    await loadStores();
+  }
+
+  test('keeps the stored records and those added since the failure', async () => {
+    await AsyncStorage.setItem(KEY, '{"version":2,"state":{"notes":["stored"]}}');
+    await failLoad();
+    await saveNotes(['added']);
+
+    await retryStores();
+
+    expect(await reloadNotes()).toEqual(['stored', 'added']);
+  });
+
+  test('keeps a stored value that has not changed since the failure', async () => {
+    await AsyncStorage.setItem(KEY, '{"version":2,"state":{"notes":["stored"],"fontSize":12}}');
+    await failLoad();
+    store.setState({ fontSize: 15 });
+
+    await retryStores();
+
+    expect(store.getState()).toEqual({ notes: ['stored'], fontSize: 15 });
+  });
+
+  test('saves the added records if storage was empty', async () => {
+    await failLoad();
+    await saveNotes(['added']);
+
+    await retryStores();
+
+    expect(await reloadNotes()).toEqual(['added']);
+  });
+});
+
+describe('a state that fails its schema', () => {
+  beforeEach(async () => {
+    await loadStores();
+    await saveNotes(['valid']);
+    await saveNotes(['valid', 7]);
+  });
+
+  test('is reported as a failed write', () => {
+    expect(useStorageFaults.getState().notes).toBe('writeFailed');
+  });
+
+  test('leaves the previous state readable', async () => {
+    expect(await reloadNotes()).toEqual(['valid']);
+  });
+});
+
+describe('a value whose middle chunk is missing', () => {
+  beforeEach(async () => {
+    await AsyncStorage.multiSet([
+      [`${KEY}:chunk:1`, '{"version":2,"state":{"notes":["first",'],
+      [`${KEY}:chunk:3`, '"third"]}}'],
+    ]);
+    await loadText(`chunks:${KEY}:chunk:1,${KEY}:chunk:2,${KEY}:chunk:3`);
+  });
+
+  test('is unreadable although the other chunks form a valid state', () => {
+    expect(useStorageFaults.getState().notes).toBe('unreadable');
+  });
+
+  test('has its other chunks archived', async () => {
+    await archiveUnreadableStores();
+
+    expect(await getStoredRows()).toContain('{"version":2,"state":{"notes":["first","third"]}}');
+  });
+});
+
 describe('archiving', () => {
   test('keeps the unreadable text beside the new state', async () => {
     await loadText(TRUNCATED_TEXT);
