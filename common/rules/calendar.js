@@ -1,4 +1,5 @@
-import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { format } from 'date-fns-tz/format';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { formatISO } from 'date-fns/formatISO';
 import { memoizeByReference } from './memoize.js';
 
@@ -28,7 +29,10 @@ export function getZonedDateTime(instant, timeZone) {
   const lastConversion = lastConversionByTimeZone.get(timeZone);
   if (lastConversion?.timestamp === timestamp) return lastConversion.dateTime;
 
-  const isoText = formatISO(toZonedTime(instant, timeZone));
+  // `toZonedTime`, and `getTimezoneOffset` with an IANA name, go through the device's local time and
+  // are an hour off near DST transitions. The `xxx` token reads the offset at the instant itself.
+  const offsetMs = getTimezoneOffset(format(instant, 'xxx', { timeZone }));
+  const isoText = new Date(timestamp + offsetMs).toISOString();
   const dateTime = { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
   lastConversionByTimeZone.set(timeZone, { timestamp, dateTime });
   return dateTime;

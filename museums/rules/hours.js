@@ -52,6 +52,25 @@ function isOvernight({ open, close }) {
   return close < open;
 }
 
+function isClosingLater(hoursWindow, otherWindow) {
+  if (isOvernight(hoursWindow) !== isOvernight(otherWindow)) return isOvernight(hoursWindow);
+  return hoursWindow.close > otherWindow.close;
+}
+
+/** Sorts one day's `windows` and joins those that touch or overlap, such as an added evening. */
+function mergeWindows(windows) {
+  const mergedWindows = [];
+  for (const hoursWindow of windows.sort((first, second) => (first.open < second.open ? -1 : 1))) {
+    const lastWindow = mergedWindows.at(-1);
+    if (!lastWindow || (lastWindow.close < hoursWindow.open && !isOvernight(lastWindow))) {
+      mergedWindows.push({ ...hoursWindow });
+    } else if (isClosingLater(hoursWindow, lastWindow)) {
+      lastWindow.close = hoursWindow.close;
+    }
+  }
+  return mergedWindows;
+}
+
 function getDaySchedule(museum, day) {
   const closure = museum.closures.find(({ date }) => date === day.date);
   if (closure) return { status: 'closed', windows: NO_WINDOWS, closure };
@@ -59,8 +78,8 @@ function getDaySchedule(museum, day) {
   const windows = museum.hours.filter(
     (hoursWindow) => hoursWindow.weekday === day.weekday && isInSeason(hoursWindow, day),
   );
-  if (windows.length > 1) windows.sort((first, second) => (first.open < second.open ? -1 : 1));
-  if (windows.length > 0) return { status: 'open', windows };
+  if (windows.length > 1) return { status: 'open', windows: mergeWindows(windows) };
+  if (windows.length === 1) return { status: 'open', windows };
 
   const isDayListed =
     museum.hours.length > 0
@@ -77,8 +96,10 @@ function createTransition({ date, dayOffset, weekday }, time) {
 }
 
 /** Returns the end of the window that contains `time` today, or undefined if none does. */
-function findClosingTime(museum, week, todayWindows, time) {
-  const currentWindow = todayWindows.find(
+function findClosingTime(museum, week, todaySchedule, time) {
+  if (todaySchedule.closure) return undefined;
+
+  const currentWindow = todaySchedule.windows.find(
     (hoursWindow) =>
       hoursWindow.open <= time && (time < hoursWindow.close || isOvernight(hoursWindow)),
   );
@@ -119,7 +140,7 @@ export function getOpenStatus(museum, now) {
   const schedule = getDaySchedule(museum, today);
   const isStale = (museum.hoursUpdatedAt ?? museum.updatedAt) < week.staleCutoffDate;
 
-  const closesAt = !schedule.closure && findClosingTime(museum, week, schedule.windows, time);
+  const closesAt = findClosingTime(museum, week, schedule, time);
   if (closesAt) return { status: isHoliday(museum, today) ? 'holiday' : 'open', closesAt, isStale };
   if (schedule.status === 'unknown') return { status: 'unknown' };
 
@@ -128,6 +149,14 @@ export function getOpenStatus(museum, now) {
     opensAt: findOpeningTime(museum, week, schedule, time),
     isStale,
   };
+}
+
+/** True if `getOpenStatus` gives `open` or `holiday`. It skips the search for the next opening. */
+export function isWithinOpeningHours(museum, now) {
+  if (museum.hours.length === 0) return false;
+  const { date, time } = getZonedDateTime(now, museum.timeZone);
+  const week = getWeek(date);
+  return findClosingTime(museum, week, getDaySchedule(museum, week.days[0]), time) !== undefined;
 }
 
 /**

@@ -42,6 +42,18 @@ describe('windows', () => {
     expect(getStatusText({ hours })).toBe('Closed, opens 1:30 PM');
   });
 
+  test.each([
+    ['17:00', '20:00', 'Open until 8 PM'],
+    ['10:00', '21:00', 'Open until 9 PM'],
+    ['11:00', '14:00', 'Open until 5 PM'],
+    ['17:00', '01:00', 'Open until 1 AM'],
+    ['17:30', '20:00', 'Open until 5 PM'],
+  ])('10:00 to 17:00 plus a window from %s to %s reads "%s"', (open, close, expectedText) => {
+    const hours = [...createHours({ open, close }), ...createHours()];
+
+    expect(getStatusText({ hours })).toBe(expectedText);
+  });
+
   test.each(['2027-01-08T23:00-06:00', '2027-01-09T00:30-06:00'])(
     'an overnight Friday window is open at %s',
     (timestamp) => {
