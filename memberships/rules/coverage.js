@@ -99,6 +99,7 @@ export function getCoverage(query) {
       bestCoverage = selectBetterCoverage(bestCoverage, getHomeCoverage(membership, now));
       continue;
     }
+    if (bestCoverage.status === 'covered') continue;
     for (const program of museum.programs) {
       if (!membership.programs.includes(program)) continue;
       const coverage = getProgramCoverage(query, membership, program);

@@ -1,7 +1,8 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { memoizeByReference } from '../../common/rules/memoize.js';
+import { sortByNumber } from '../../common/rules/sorting.js';
 import { getCoverage, isCoveredStatus } from '../../memberships/rules/coverage.js';
-import { getOpenStatus } from './hours.js';
+import { isWithinOpeningHours } from './hours.js';
 
 export const DEFAULT_FILTERS = { isCoveredOnly: false, isOpenNow: false, programs: [] };
 
@@ -28,7 +29,7 @@ export function createMuseumItems(museums, origin, coverageContext) {
 /** Returns `createMuseumItems` in ascending distance, or by name if `origin` is null. */
 export function createSortedMuseumItems(museums, origin, coverageContext) {
   const items = createMuseumItems(museums, origin, coverageContext);
-  if (origin) return items.sort((first, second) => first.distanceKm - second.distanceKm);
+  if (origin) return sortByNumber(items, ({ distanceKm }) => distanceKm);
   return items.sort((first, second) =>
     first.museum.name.toLowerCase() < second.museum.name.toLowerCase() ? -1 : 1,
   );
@@ -40,8 +41,7 @@ export function filterMuseumItems(items, { isCoveredOnly, isOpenNow, programs },
   return items.filter(({ museum, coverageStatus }) => {
     if (isCoveredOnly && !isCoveredStatus(coverageStatus)) return false;
     if (programs.length > 0 && !museum.programs.some(isSelectedProgram)) return false;
-    if (!isOpenNow) return true;
-    return museum.hours.length > 0 && isOpenStatus(getOpenStatus(museum, now).status);
+    return !isOpenNow || isWithinOpeningHours(museum, now);
   });
 }
 
