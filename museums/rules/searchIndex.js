@@ -1,6 +1,5 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 import { memoizeByReference } from '../../common/rules/memoize.js';
-import { formatLocality } from './museumText.js';
 import {
   createPhrase,
   delimitWords,
@@ -10,54 +9,65 @@ import {
   splitWords,
 } from './searchTerms.js';
 
-export const INDEX_CHUNK_SIZE = 40;
-export const WORD_FIELDS = ['name', 'otherNames', 'locality'];
-export const ALL_FIELDS = [...WORD_FIELDS, 'contractions'];
+export const INDEX_CHUNK_SIZE = 80;
 
+const NAME_WEIGHT = 2;
+const OTHER_NAME_WEIGHT = 1.5;
+const LOCALITY_WEIGHT = 1;
+
+// MiniSearch's full-text class walks its radix tree for every occurrence of a word. Using the tree
+// directly walks it once per distinct word, which builds the index several times faster.
 const getPartialIndex = memoizeByReference(() => ({
   documents: [],
-  vocabulary: new Set(),
-  miniSearch: new MiniSearch({
-    fields: ALL_FIELDS,
-    tokenize: (normalizedText) => normalizedText.split(' '),
-    processTerm: expandSynonyms,
-    searchOptions: { processTerm: (term) => term },
-  }),
+  postingsByWord: new Map(),
+  wordTree: new SearchableMap(),
 }));
 
-function createDocument(museum, museumIndex) {
-  const wordLists = [museum.name, ...(museum.otherNames ?? [])].map(splitWords);
-  const [nameWords, ...otherWordLists] = wordLists;
-  // A word that several names share would otherwise score once for each of them.
-  const otherWords = [...new Set(otherWordLists.flat())].filter(
-    (word) => !nameWords.includes(word),
+function createPostingList({ postingsByWord, wordTree }, word) {
+  const postings = [];
+  for (const synonym of expandSynonyms(word)) {
+    postingsByWord.set(synonym, postings);
+    wordTree.set(synonym, postings);
+  }
+  return postings;
+}
+
+function addField(searchIndex, words, weight) {
+  // A word counts for more in a short name than in a long one.
+  const fieldWeight = weight * (1 + 1 / words.length);
+  const posting = { id: searchIndex.documents.length, fieldWeight };
+  for (const word of words) {
+    const postings = searchIndex.postingsByWord.get(word) ?? createPostingList(searchIndex, word);
+    postings.push(posting);
+  }
+}
+
+function addMuseum(searchIndex, { name, otherNames = [], city, region }) {
+  const wordLists = [name, ...otherNames].map(splitWords);
+  wordLists.forEach((words, index) =>
+    addField(searchIndex, words, index === 0 ? NAME_WEIGHT : OTHER_NAME_WEIGHT),
   );
-  const localityWords = splitWords(formatLocality(museum));
-  const allWords = [...nameWords, ...otherWords, ...localityWords].flatMap(expandSynonyms);
-  return {
-    id: museumIndex,
-    name: nameWords.join(' '),
-    otherNames: otherWords.join(' '),
-    locality: localityWords.join(' '),
-    contractions: [...new Set(wordLists.flatMap(getContractions))].join(' '),
+  addField(searchIndex, splitWords(`${city} ${region}`), LOCALITY_WEIGHT);
+  searchIndex.documents.push({
     phrases: wordLists.map((words) => createPhrase(removeStopWords(words))),
-    delimitedWords: delimitWords(allWords),
-  };
+    contractions: delimitWords(wordLists.flatMap(getContractions)),
+  });
 }
 
 /** Indexes up to `museumCount` more of `museums` and returns true once all are indexed. */
 export function extendSearchIndex(museums, museumCount) {
-  const { documents, vocabulary, miniSearch } = getPartialIndex(museums);
+  const searchIndex = getPartialIndex(museums);
+  const { documents } = searchIndex;
   for (const museum of museums.slice(documents.length, documents.length + museumCount)) {
-    const searchDocument = createDocument(museum, documents.length);
-    documents.push(searchDocument);
-    searchDocument.delimitedWords.split(' ').forEach((word) => vocabulary.add(word));
-    miniSearch.add(searchDocument);
+    addMuseum(searchIndex, museum);
   }
   return documents.length === museums.length;
 }
 
-/** Completes and returns `{ miniSearch, documents, vocabulary }`. Ids are indexes in `museums`. */
+/**
+ * Completes and returns `{ documents, postingsByWord, wordTree }`. Both maps give a word's
+ * `{ id, fieldWeight }[]`, where `id` is an index in `museums` and `documents`.
+ */
 export function getSearchIndex(museums) {
   extendSearchIndex(museums, museums.length);
   return getPartialIndex(museums);

@@ -31,6 +31,11 @@ export function removeStopWords(words) {
   return keywords.length > 0 ? keywords : words;
 }
 
+/** True for "museum" and its prefixes, which people add to any name, as in "Frick museum". */
+export function isOptionalTerm(term) {
+  return 'museum'.startsWith(term);
+}
+
 /** Puts a space before every word, so that a substring test matches only at the start of one. */
 export function delimitWords(words) {
   return ` ${words.join(' ')}`;
@@ -42,7 +47,7 @@ export function createPhrase(words) {
 }
 
 export function expandSynonyms(word) {
-  return SYNONYMS_BY_WORD.get(word) ?? word;
+  return SYNONYMS_BY_WORD.get(word) ?? [word];
 }
 
 /** Returns the acronyms of `words` without stop words ("mfa") and with "of" ("moma"). */
@@ -73,12 +78,23 @@ export function getTranspositions(word) {
   );
 }
 
-/** Returns the two words of the `vocabulary` set that `text` joins without a space, or `[text]`. */
-export function separateJoinedWords(text, vocabulary) {
+/** Returns the two keys of `vocabulary` that `text` joins without a space, or `[text]`. */
+function separateJoinedWords(text, vocabulary) {
   if (vocabulary.has(text)) return [text];
   for (let index = MIN_SPLIT_LENGTH; index <= text.length - MIN_SPLIT_LENGTH; index += 1) {
     const words = splitWords(`${text.slice(0, index)} ${text.slice(index)}`);
     if (words.every((word) => vocabulary.has(word))) return words;
   }
   return [text];
+}
+
+/** Returns `terms` with missing spaces added, or else one stray space ("wonder lab") removed. */
+export function correctSpacing(terms, vocabulary) {
+  const separatedTerms = terms.flatMap((term) => separateJoinedWords(term, vocabulary));
+  if (separatedTerms.length > terms.length) return separatedTerms;
+
+  const joinedPairs = terms.slice(1).map((term, index) => terms[index] + term);
+  const pairIndex = joinedPairs.findIndex((joinedPair) => vocabulary.has(joinedPair));
+  if (pairIndex === -1) return terms;
+  return [...terms.slice(0, pairIndex), joinedPairs[pairIndex], ...terms.slice(pairIndex + 2)];
 }
