@@ -11,7 +11,7 @@ const NO_MARKERS = [];
 
 /**
  * The only map that screens import; docs/maps.md lists its props. Memoize `markers` and `route`:
- * a new array rebuilds the cluster index or redraws the line.
+ * a new array recomputes the clusters or redraws the line.
  */
 export function MapView({
   style,

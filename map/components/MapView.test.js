@@ -173,3 +173,18 @@ test('a non-interactive map shows dots and ignores touches', async () => {
   expect(screen.getAllByTestId('pin-dot')).toHaveLength(2);
   expect(screen.getByRole('img', { name: 'Map' })).toHaveStyle({ pointerEvents: 'none' });
 });
+
+test('a non-interactive map shows a labelled marker as a pin that cannot be pressed', async () => {
+  const markers = [createMarker({ label: '3' })];
+  await renderMap({ isInteractive: false, region: STATE_REGION, markers });
+
+  expect(screen.getByTestId('pin-marker')).toHaveTextContent('3');
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
+test("omits the selected marker from its cluster's range", async () => {
+  const markers = ['4', '5', '6'].map((label) => createMarker({ id: label, label }));
+  await renderMap({ markers, selectedMarkerId: '4' });
+
+  expect(screen.getByTestId('pin-cluster')).toHaveTextContent('5–6');
+});

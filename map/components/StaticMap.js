@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useServices } from '../../common/hooks/useServices.js';
-import { layOutDotPins } from '../rules/pinLayout.js';
+import { layOutClusteredPins, layOutDotPins } from '../rules/pinLayout.js';
 import { getCameraForRegion, limitRegionZoom } from '../rules/viewport.js';
 import { createPinDescriptor } from './pinDescriptors.js';
 
@@ -13,10 +13,10 @@ export function StaticMap({ baseProps, region, markers, referencePins }) {
     () => limitRegionZoom({ lat, lon, latDelta, lonDelta }, viewport, maxZoom),
     [lat, lon, latDelta, lonDelta, viewport, maxZoom],
   );
-  const dotPins = useMemo(
-    () => layOutDotPins(markers, { camera: getCameraForRegion(targetRegion, viewport), viewport }),
-    [markers, targetRegion, viewport],
-  );
+  const museumPins = useMemo(() => {
+    const view = { camera: getCameraForRegion(targetRegion, viewport), viewport };
+    return markers[0]?.label ? layOutClusteredPins(markers, view) : layOutDotPins(markers, view);
+  }, [markers, targetRegion, viewport]);
 
   return (
     <BaseMapView
@@ -24,7 +24,7 @@ export function StaticMap({ baseProps, region, markers, referencePins }) {
       isInteractive={false}
       currentRegion={targetRegion}
       targetRegion={targetRegion}
-      pins={[...referencePins, ...dotPins].map((pin) => createPinDescriptor(pin, {}))}
+      pins={[...referencePins, ...museumPins].map((pin) => createPinDescriptor(pin))}
     />
   );
 }

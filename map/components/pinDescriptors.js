@@ -48,14 +48,15 @@ function formatLabelRange(markers) {
   return isConsecutive && last <= MAX_RANGE_END ? `${first}–${last}` : `${first}+`;
 }
 
-function describeClusterPin({ cluster, count, coveredCount, conditionalCount }, onClusterPress) {
+function describeClusterPin(pin, onClusterPress) {
+  const { cluster, markers, count, coveredCount, conditionalCount } = pin;
   const labelParts = [
     `Group of ${count} museums`,
     coveredCount > 0 && `${coveredCount} covered`,
     conditionalCount > 0 && `${conditionalCount} to confirm`,
   ];
   // Beside numbered pins, a count would read as another pin's number.
-  const label = cluster.markers[0].label && formatLabelRange(cluster.markers);
+  const label = markers[0].label && formatLabelRange(markers);
   return {
     Component: label ? RangePin : ClusterPin,
     props: { count, coveredCount, conditionalCount, label },
@@ -64,13 +65,16 @@ function describeClusterPin({ cluster, count, coveredCount, conditionalCount }, 
   };
 }
 
-function describePin(pin, { onMarkerPress, onClusterPress }) {
+function describePin(pin, { onMarkerPress, onClusterPress } = {}) {
   if (pin.marker) return describeMarkerPin(pin, onMarkerPress);
   if (pin.cluster) return describeClusterPin(pin, onClusterPress);
   return { Component: REFERENCE_PIN_COMPONENTS[pin.type], props: {} };
 }
 
-/** Turns a laid-out pin into what a `BaseMapView` mounts, centered on `lat` and `lon`. */
+/**
+ * Converts a laid-out pin to the descriptor that a `BaseMapView` mounts, centered on `lat` and
+ * `lon`. Without `pressHandlers` the pin is decorative.
+ */
 export function createPinDescriptor(pin, pressHandlers) {
   const { Component, props, accessibilityLabel, onPress } = describePin(pin, pressHandlers);
   return {
@@ -79,8 +83,7 @@ export function createPinDescriptor(pin, pressHandlers) {
     lat: pin.lat,
     lon: pin.lon,
     zIndex: PIN_TYPES_IN_Z_ORDER.indexOf(pin.type) + 1,
-    accessibilityLabel,
-    onPress,
+    ...(pressHandlers && { accessibilityLabel, onPress }),
     element: (
       <View collapsable={false} style={styles.frame} testID={`pin-${pin.type}`}>
         <Component {...props} />

@@ -1,7 +1,7 @@
 import Supercluster from 'supercluster';
 import { getScreenOffset, TILE_SIZE_PT } from './projection.js';
 import { getRegionForPoints } from './region.js';
-import { getCameraForRegion, getFrameBounds, getRegionForCamera } from './viewport.js';
+import { filterPointsInFrame, getCameraForRegion, getRegionForCamera } from './viewport.js';
 
 const CLUSTER_RADIUS_PT = 48;
 // Markers that are still clustered at this zoom share a building, so zooming cannot separate them.
@@ -11,62 +11,91 @@ const SPIDERFY_ZOOM = 13;
 const OVERSCAN_PT = 96;
 // A native map reports a zoom slightly different from the requested one.
 const ZOOM_TOLERANCE = 0.25;
+// A cell's diagonal is within the cluster radius.
+const CELL_SIZE_PT = 32;
+// Cells are square on screen at 45° of latitude, and nearly so elsewhere, without a projection.
+const CELL_LATITUDE_SCALE = Math.SQRT1_2;
+const WORLD_BOUNDS = [-180, -90, 180, 90];
 
-function createZoomLevel(features, zoom) {
-  return new Supercluster({
-    radius: CLUSTER_RADIUS_PT,
-    extent: TILE_SIZE_PT,
-    minZoom: zoom,
-    maxZoom: zoom,
-    nodeSize: 16,
-    map: ({ markers }) => ({ markers: [...markers] }),
-    reduce: (cluster, neighbor) => cluster.markers.push(...neighbor.markers),
-  }).load(features);
+/** Returns a `{ markers, latSum, lonSum }` for each occupied cell of a world-aligned grid. */
+function groupMarkersByCell(markers, zoom) {
+  const columnCount = (TILE_SIZE_PT * 2 ** zoom) / CELL_SIZE_PT;
+  const lonStep = 360 / columnCount;
+  const latStep = lonStep * CELL_LATITUDE_SCALE;
+  const cellsByIndex = new Map();
+  markers.forEach((marker) => {
+    const { lat, lon } = marker;
+    const cellIndex = Math.floor(lat / latStep) * columnCount + Math.floor(lon / lonStep);
+    let cell = cellsByIndex.get(cellIndex);
+    if (!cell) {
+      cell = { markers: [], latSum: 0, lonSum: 0 };
+      cellsByIndex.set(cellIndex, cell);
+    }
+    cell.markers.push(marker);
+    cell.latSum += lat;
+    cell.lonSum += lon;
+  });
+  return [...cellsByIndex.values()];
 }
 
-/**
- * Clusters each zoom level on first use. Building all of them takes many times as long and would
- * block the interface whenever a filter changes.
- */
-export function createClusterIndex(markers) {
-  const zoomLevels = [];
-  const features = markers.map((marker) => ({
-    type: 'Feature',
-    properties: { markers: [marker] },
-    geometry: { type: 'Point', coordinates: [marker.lon, marker.lat] },
-  }));
+export function compareMarkerIds(first, second) {
+  return first.id < second.id ? -1 : 1;
+}
+
+// Supercluster seeds clusters in input order. In a spatial order, such as by distance, a cell that
+// leaves the frame would shift a chain of clusters across the whole map.
+function compareCellPriority({ markers: first }, { markers: second }) {
+  return second.length - first.length || compareMarkerIds(first[0], second[0]);
+}
+
+function createCellFeature({ markers, latSum, lonSum }) {
   return {
-    getClusters(bounds, zoom) {
-      zoomLevels[zoom] ??= createZoomLevel(features, zoom);
-      return zoomLevels[zoom].getClusters(bounds, zoom);
-    },
+    type: 'Feature',
+    properties: { markers },
+    geometry: { type: 'Point', coordinates: [lonSum / markers.length, latSum / markers.length] },
   };
 }
 
 function createCluster({ geometry, properties: { markers } }) {
   const [lon, lat] = geometry.coordinates;
-  // Unlike supercluster's id, this key does not depend on markers outside the cluster.
-  return { key: `cluster:${markers[0].id}:${markers.length}`, lat, lon, markers };
+  // Unlike supercluster's id, this key depends only on the members.
+  const lowestId = markers.reduce((minId, { id }) => (id < minId ? id : minId), markers[0].id);
+  return { key: `cluster:${lowestId}:${markers.length}`, lat, lon, markers };
+}
+
+/** Clusters grid cells rather than markers, so the frame's size bounds supercluster's input. */
+function clusterMarkers(markers, zoom) {
+  const cells = groupMarkersByCell(markers, zoom).sort(compareCellPriority);
+  const clusterIndex = new Supercluster({
+    radius: CLUSTER_RADIUS_PT,
+    extent: TILE_SIZE_PT,
+    minZoom: zoom,
+    maxZoom: zoom,
+    nodeSize: 16,
+    reduce(cluster, neighbor) {
+      cluster.markers = cluster.markers.concat(neighbor.markers);
+    },
+  }).load(cells.map(createCellFeature));
+  return clusterIndex.getClusters(WORLD_BOUNDS, zoom).map(createCluster);
 }
 
 /**
  * Returns at most `maxCount` clusters, `{ key, lat, lon, markers }`, for the frame, merging them
  * further if there are too many. A lone marker is a cluster of one.
  */
-export function findClusters(clusterIndex, { camera, viewport, maxCount }) {
+export function findClusters(markers, { camera, viewport, maxCount }) {
   const initialZoom = Math.min(Math.floor(camera.zoom + ZOOM_TOLERANCE), MAX_CLUSTER_ZOOM);
-  let features = [];
-  let overscan = OVERSCAN_PT;
+  let clusters = [];
   for (let zoom = Math.max(0, initialZoom); zoom >= 0; zoom -= 1) {
-    features = clusterIndex.getClusters(getFrameBounds(camera, viewport, overscan), zoom);
-    if (features.length <= maxCount) break;
-    // A coarser cluster's center can be twice as far from its members.
-    overscan *= 2;
+    // The margin grows with the clusters, so that one at the frame's edge has all its members.
+    const margin = OVERSCAN_PT * 2 ** (camera.zoom - zoom);
+    clusters = clusterMarkers(filterPointsInFrame(markers, { camera, viewport, margin }), zoom);
+    if (clusters.length <= maxCount) break;
   }
-  return features.slice(0, maxCount).map(createCluster);
+  return clusters.slice(0, maxCount);
 }
 
-// A cluster is its first marker plus the neighbors within the radius of that marker.
+/** Returns the lowest zoom at which a marker is beyond the cluster radius from the first. */
 function getExpansionZoom({ markers }) {
   const radius = markers.reduce((maxDistance, marker) => {
     const { x, y } = getScreenOffset(markers[0], marker, 0);

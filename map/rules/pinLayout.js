@@ -1,6 +1,6 @@
-import { findClusters } from './clustering.js';
+import { compareMarkerIds, findClusters } from './clustering.js';
 import { getScreenOffset, projectPoint, translatePoint } from './projection.js';
-import { getFrameBounds } from './viewport.js';
+import { filterPointsInFrame } from './viewport.js';
 
 const MAX_PIN_COUNT = 150;
 const MAX_REFERENCE_PIN_COUNT = 3;
@@ -31,6 +31,7 @@ function createClusterPin(cluster, markers) {
     lat: cluster.lat,
     lon: cluster.lon,
     cluster,
+    markers,
     count: markers.length,
     coveredCount: countByStatus('covered'),
     conditionalCount: countByStatus('conditional'),
@@ -56,7 +57,8 @@ function layOutCluster(cluster, selectedMarker, zoom) {
 
 function layOutSpiderfiedCluster(cluster, pageIndex, selectedMarker, zoom) {
   const startIndex = pageIndex * SPIDER_OFFSETS.length;
-  const markerPins = cluster.markers
+  const markerPins = [...cluster.markers]
+    .sort(compareMarkerIds)
     .slice(startIndex, startIndex + SPIDER_OFFSETS.length)
     .map((marker, slotIndex) => ({
       ...createMarkerPin(marker, marker === selectedMarker ? 'selectedMarker' : 'spiderfiedMarker'),
@@ -73,13 +75,10 @@ export function getNextSpiderState(spiderState, cluster) {
 }
 
 /** Returns an interactive map's museum pins. The selected marker always has a pin of its own. */
-export function layOutClusteredPins(
-  clusterIndex,
-  { camera, viewport, selectedMarker, spiderState },
-) {
+export function layOutClusteredPins(markers, { camera, viewport, selectedMarker, spiderState }) {
   const reservedCount = 1 + (spiderState ? SPIDER_OFFSETS.length : 0);
   const maxCount = MAX_MUSEUM_PIN_COUNT - reservedCount;
-  const pins = findClusters(clusterIndex, { camera, viewport, maxCount }).flatMap((cluster) =>
+  const pins = findClusters(markers, { camera, viewport, maxCount }).flatMap((cluster) =>
     cluster.key === spiderState?.clusterKey
       ? layOutSpiderfiedCluster(cluster, spiderState.pageIndex, selectedMarker, camera.zoom)
       : layOutCluster(cluster, selectedMarker, camera.zoom),
@@ -103,10 +102,7 @@ function sampleMarkersByGrid(markers, zoom, cellSize) {
 
 /** Returns a non-interactive map's dots. Where dots would coincide, a covered museum wins. */
 export function layOutDotPins(markers, { camera, viewport }) {
-  const [west, south, east, north] = getFrameBounds(camera, viewport, 0);
-  const visibleMarkers = markers.filter(
-    ({ lat, lon }) => lon >= west && lon <= east && lat >= south && lat <= north,
-  );
+  const visibleMarkers = filterPointsInFrame(markers, { camera, viewport });
   return sampleMarkersByGrid(visibleMarkers, camera.zoom, MIN_DOT_CELL_SIZE_PT).map((marker) =>
     createMarkerPin(marker, 'dot'),
   );

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { CHICAGO, DENVER, moveNorth } from '../../test/support/fixtures.js';
 import { createMarker, createMarkers, PHONE_VIEWPORT } from '../../test/support/mapFixtures.js';
-import { createClusterIndex, getClusterExpansion } from './clustering.js';
+import { getClusterExpansion } from './clustering.js';
 import {
   getNextSpiderState,
   layOutClusteredPins,
   layOutDotPins,
   layOutReferencePins,
 } from './pinLayout.js';
-import { getScreenOffset } from './projection.js';
-import { getCameraForRegion, getViewport } from './viewport.js';
+import { getScreenOffset, translatePoint } from './projection.js';
+import { filterPointsInFrame, getCameraForRegion, getViewport } from './viewport.js';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 40 };
 const CITY_VIEW = { camera: { ...CHICAGO, zoom: 10 }, viewport: PHONE_VIEWPORT };
@@ -37,15 +37,14 @@ describe.each([
   { count: 24_000, spanDegrees: 20 },
 ])('with $count markers within $spanDegrees degrees', (dataset) => {
   const markers = createMarkers(dataset);
-  const clusterIndex = createClusterIndex(markers);
   const markerArbitrary = fc.nat(markers.length - 1).map((index) => markers[index]);
 
   test('an interactive map has at most 150 pins, even with a spiderfied cluster', () => {
     const property = fc.property(VIEW_ARBITRARY, markerArbitrary, (view, selectedMarker) => {
-      const pins = layOutClusteredPins(clusterIndex, { ...view, selectedMarker });
+      const pins = layOutClusteredPins(markers, { ...view, selectedMarker });
       const { cluster } = pins.find((pin) => pin.cluster) ?? {};
       const spiderState = cluster && getNextSpiderState(null, cluster);
-      const spiderPins = layOutClusteredPins(clusterIndex, {
+      const spiderPins = layOutClusteredPins(markers, {
         ...view,
         selectedMarker,
         spiderState,
@@ -66,7 +65,7 @@ describe.each([
 
   test('the selected marker has exactly one pin', () => {
     const property = fc.property(VIEW_ARBITRARY, markerArbitrary, (view, selectedMarker) => {
-      const pins = layOutClusteredPins(clusterIndex, { ...view, selectedMarker });
+      const pins = layOutClusteredPins(markers, { ...view, selectedMarker });
 
       const selectedPins = pins.filter(({ marker }) => marker === selectedMarker);
       expect(selectedPins.map(({ type }) => type)).toEqual(['selectedMarker']);
@@ -77,10 +76,9 @@ describe.each([
 
 test.each([9, 18])('pressing clusters reaches every marker with a zoom limit of %i', (maxZoom) => {
   const markers = createMarkers({ count: 300, spanDegrees: 2 });
-  const clusterIndex = createClusterIndex(markers);
 
   function isReachable(marker, view, remainingPressCount) {
-    const pins = layOutClusteredPins(clusterIndex, view);
+    const pins = layOutClusteredPins(markers, view);
     if (pins.some((pin) => pin.marker === marker)) return true;
     const { cluster } = pins.find((pin) => pin.cluster?.markers.includes(marker)) ?? {};
     if (!cluster || remainingPressCount === 0) return false;
@@ -99,7 +97,7 @@ test('counts every marker once after merging clusters to meet the limit', () => 
   const markers = createMarkers({ count: 2400, spanDegrees: 20 });
   const viewport = getViewport({ width: 1400, height: 1400 });
 
-  const pins = layOutClusteredPins(createClusterIndex(markers), {
+  const pins = layOutClusteredPins(markers, {
     camera: { ...CHICAGO, zoom: 6 },
     viewport,
     selectedMarker: markers[7],
@@ -108,10 +106,32 @@ test('counts every marker once after merging clusters to meet the limit', () => 
   expect(pins.reduce((total, { count = 1 }) => total + count, 0)).toBe(2400);
 });
 
+test('keeps the clusters away from the edges unchanged by a pan', () => {
+  const markers = createMarkers({ count: 2400, spanDegrees: 40 });
+  markers.sort((first, second) => first.lon - second.lon);
+  const view = { camera: { ...CHICAGO, zoom: 6.5 }, viewport: PHONE_VIEWPORT };
+  const camera = { ...translatePoint(CHICAGO, { x: 60, y: 0 }, 6.5), zoom: 6.5 };
+  const innerPins = filterPointsInFrame(layOutClusteredPins(markers, view), {
+    ...view,
+    margin: -60,
+  });
+
+  const pannedKeys = layOutClusteredPins(markers, { ...view, camera }).map(({ key }) => key);
+
+  expect(innerPins.filter(({ key }) => !pannedKeys.includes(key))).toEqual([]);
+});
+
+test('shows a marker across the antimeridian', () => {
+  const markers = [createMarker({ lat: 13.4, lon: 144.7 })];
+  const view = { camera: { lat: 20, lon: -175, zoom: 2 }, viewport: PHONE_VIEWPORT };
+
+  expect(layOutClusteredPins(markers, view)).toHaveLength(1);
+});
+
 test('moves a pin out from under the selected pin', () => {
   const markers = createMarkers({ count: 2, spanDegrees: 0 });
 
-  const [otherPin, selectedPin] = layOutClusteredPins(createClusterIndex(markers), {
+  const [otherPin, selectedPin] = layOutClusteredPins(markers, {
     ...CITY_VIEW,
     selectedMarker: markers[0],
   });

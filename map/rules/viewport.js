@@ -52,7 +52,7 @@ export function limitRegionZoom(region, viewport, maxZoom) {
 }
 
 /** Returns `[west, south, east, north]` of the whole frame, extended by `margin` points. */
-export function getFrameBounds(camera, { width, height, padding }, margin) {
+function getFrameBounds(camera, { width, height, padding }, margin) {
   const northWest = translatePoint(
     camera,
     { x: -(width / 2 + padding.left + margin), y: -(height / 2 + padding.top + margin) },
@@ -64,4 +64,13 @@ export function getFrameBounds(camera, { width, height, padding }, margin) {
     camera.zoom,
   );
   return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+}
+
+/** Keeps the `{ lat, lon }` `points` inside the whole frame or within `margin` points of it. */
+export function filterPointsInFrame(points, { camera, viewport, margin = 0 }) {
+  const [west, south, east, north] = getFrameBounds(camera, viewport, margin);
+  // The remainder handles a frame that crosses the antimeridian.
+  return points.filter(
+    ({ lat, lon }) => lat >= south && lat <= north && (lon - west + 360) % 360 <= east - west,
+  );
 }
