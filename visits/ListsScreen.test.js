@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../common/services/navigation.js';
+import { choosePlace } from '../map/stores/locationStore.js';
 import {
   createHours,
   createMembership,
@@ -60,6 +61,14 @@ describe('Want to visit', () => {
     await pressControl('Find museums nearby');
 
     expect(navigationRef.getCurrentRoute().name).toBe('Nearby');
+  });
+
+  test('names the chosen place that distances are measured from', async () => {
+    await renderLists({ wantEntries: [createListEntry()] });
+
+    await act(async () => choosePlace({ label: 'Milwaukee, WI', ...MILWAUKEE }));
+
+    expect(screen.getByText('Distances from Milwaukee, WI')).toBeOnTheScreen();
   });
 
   test('a row has the distance, open status and coverage', async () => {

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../common/components/Text.js';
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { useOrigin } from '../../map/hooks/useLocation.js';
+import { spacing } from '../../common/theme.js';
+import { useChosenPlace, useOrigin } from '../../map/hooks/useLocation.js';
 import { useCoverage } from '../../memberships/hooks/useCoverage.js';
 import { MuseumSummary } from '../../museums/components/detail/MuseumSummary.js';
 import { MuseumRow } from '../../museums/components/MuseumRow.js';
@@ -51,7 +54,28 @@ function renderItem({ item }) {
   return <WantRow entry={item} />;
 }
 
+function OriginCaption() {
+  const chosenPlace = useChosenPlace();
+  if (!chosenPlace) return null;
+  return (
+    <Text variant="secondary" style={styles.caption}>
+      {`Distances from ${chosenPlace.label}`}
+    </Text>
+  );
+}
+
 export function WantList() {
   const entries = useWantEntries();
-  return <RecordList data={entries} renderItem={renderItem} emptyState={EMPTY_STATE} />;
+  return (
+    <RecordList
+      data={entries}
+      renderItem={renderItem}
+      emptyState={EMPTY_STATE}
+      ListHeaderComponent={entries.length > 0 ? OriginCaption : null}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  caption: { marginBottom: spacing.sm },
+});

@@ -1,4 +1,5 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
+import { findNearestMuseums } from '../../museums/rules/lookup.js';
 
 export const CHECK_IN_RADIUS_M = 500;
 
@@ -20,20 +21,11 @@ function classifyProximity(position, museum) {
   return distanceM - errorM > CHECK_IN_RADIUS_M ? 'outside' : 'uncertain';
 }
 
-function findNearestBuilding(museums, position) {
-  let nearestMuseum;
-  let nearestDistanceM = Infinity;
-  for (const museum of museums) {
-    if (museum.locationPrecision === 'city') continue;
-    const distanceM = getDistanceM(position, museum);
-    if (distanceM >= nearestDistanceM) continue;
-    nearestMuseum = museum;
-    nearestDistanceM = distanceM;
-  }
-  return nearestMuseum;
+function hasExactLocation({ locationPrecision }) {
+  return locationPrecision !== 'city';
 }
 
-function decideForMuseum(position, museum) {
+function decideMuseumCheckIn(position, museum) {
   const proximity = museum ? classifyProximity(position, museum) : 'outside';
   if (proximity === 'inside') return { status: 'accepted', museum };
   return { status: proximity === 'uncertain' ? 'inaccuratePosition' : 'noneNearby' };
@@ -45,14 +37,18 @@ function decideForMuseum(position, museum) {
  * `noneNearby`, `inaccuratePosition` or, only with `museum`, `otherMuseum` or `approximateMuseum`.
  */
 export function decideCheckIn({ museums, position, museum }) {
-  const nearestDecision = decideForMuseum(position, findNearestBuilding(museums, position));
+  const [nearest] = findNearestMuseums(museums, position, {
+    limit: 1,
+    predicate: hasExactLocation,
+  });
+  const nearestDecision = decideMuseumCheckIn(position, nearest?.museum);
   if (!museum) return nearestDecision;
 
-  const decision = decideForMuseum(position, museum);
-  if (decision.status !== 'noneNearby') return decision;
-  if (museum.locationPrecision === 'city' && getDistanceM(position, museum) <= CITY_RADIUS_M) {
+  if (!hasExactLocation(museum) && getDistanceM(position, museum) <= CITY_RADIUS_M) {
     return { status: 'approximateMuseum', museum };
   }
+  const decision = decideMuseumCheckIn(position, museum);
+  if (decision.status !== 'noneNearby') return decision;
   if (nearestDecision.status !== 'accepted') return nearestDecision;
   return { status: 'otherMuseum', museum: nearestDecision.museum };
 }

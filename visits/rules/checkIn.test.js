@@ -54,6 +54,7 @@ test('names the other museum if only that one is within the radius', () => {
 });
 
 test.each([
+  [0.1, 'approximateMuseum'],
   [3, 'approximateMuseum'],
   [30, 'noneNearby'],
 ])('a displayed city-precision museum at %p km is %s', (distanceKm, expectedStatus) => {
