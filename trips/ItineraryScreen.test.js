@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { CHICAGO } from '../test/support/fixtures.js';
 import { pressControl } from '../test/support/renderApp.js';
 import { renderOpenTrip } from '../test/support/renderTrip.js';
 import { createStop } from '../test/support/tripFixtures.js';
@@ -22,10 +23,10 @@ test('flags a stop that a longer earlier visit makes closed, until an overnight 
   expect(getSecondStop()).toHaveTextContent(/Closes at 5 PM, before your visit ends/);
 
   await pressControl('Longer visit at Harbor Museum');
-  expect(getSecondStop()).toHaveTextContent(/5 PM – 6:30 PM.*Closed when you arrive/);
+  expect(getSecondStop()).toHaveTextContent(/5:10 PM – 6:40 PM.*Closed when you arrive/);
 
   fireEvent.press(screen.getAllByRole('checkbox', { name: /^Stay the night/ })[0]);
-  expect(getSecondStop()).toHaveTextContent(/Sat, Jan 9 · 11 AM.*Open when you arrive/);
+  expect(getSecondStop()).toHaveTextContent(/Sat, Jan 9 · 11:05 AM.*Open when you arrive/);
 });
 
 test('moves a closed stop to its next opening', async () => {
@@ -34,6 +35,20 @@ test('moves a closed stop to its next opening', async () => {
   await pressControl('Go when it opens, Sat 10 AM', 'checkbox');
 
   expect(screen.getByTestId('itinerary-stop')).toHaveTextContent(/Jan 9 · 10 AM.*Open when/);
+});
+
+test('numbers the stops on the map', async () => {
+  await renderItinerary(['Pine Garden']);
+
+  expect(screen.getByLabelText('Map of the route and its stops')).toHaveTextContent(/1/);
+});
+
+test('has no drive before a stop at the start museum', async () => {
+  const start = { ...CHICAGO, museumId: 'Harbor Museum' };
+
+  await renderItinerary(['Harbor Museum'], { start });
+
+  expect(screen.queryByLabelText('Directions to Harbor Museum')).toBeNull();
 });
 
 test('shares the itinerary as text', async () => {

@@ -83,6 +83,16 @@ describe('planning', () => {
     expect(getRowNames()).toEqual(['1. Harbor Museum']);
   });
 
+  test('closes the open route for a destination museum when location is denied', async () => {
+    await renderOpenTrip({}, { location: { state: 'denied' } });
+
+    await act(async () => openTab('Trip', { destinationMuseumId: 'Pine Garden' }));
+    await advanceTime(10);
+
+    expect(screen.getByLabelText('Destination: Pine Garden')).toBeOnTheScreen();
+    expect(getRowNames()).toEqual([]);
+  });
+
   test('asks for permission when Current location is chosen', async () => {
     await renderOpenTrip({}, { location: { ...moveNorth(CHICAGO, 90), state: 'prompt' } });
 
@@ -195,13 +205,20 @@ describe('a failed request', () => {
 });
 
 describe('a saved trip', () => {
-  test('opens offline and leaves now if its departure has passed', async () => {
+  test('opens offline and leaves now once its schedule has ended', async () => {
     await renderOpenTrip({ departureAt: '2027-01-02T15:00:00.000Z' }, { isOnline: false });
 
     expect(screen.getByLabelText('Departure: Now')).toBeOnTheScreen();
     expect(getRowLabels()[0]).toBe(
-      '1. Harbor Museum, Chicago · mile 62 · on the route, Open when you arrive, about 1 PM, Covered, NARM',
+      '1. Harbor Museum, Chicago · mile 62 · on the route, Open when you arrive, about 1:05 PM, Covered, NARM',
     );
+  });
+
+  test('keeps its arrival times while it is in progress', async () => {
+    await renderOpenTrip({ departureAt: '2027-01-08T16:00:00.000Z' });
+
+    expect(screen.getByLabelText('Departure: Left 10 AM')).toBeOnTheScreen();
+    expect(getRowLabels()[1]).toContain('about 1:05 PM');
   });
 
   test('renumbers rows and pins on the device when the corridor or a filter changes', async () => {
@@ -230,11 +247,13 @@ describe('a saved trip', () => {
     await pressControl('Departure: Now');
     await pressControl('Choose a date and time');
     fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date('2027-10-02T10:00'));
-    expect(getRowLabels()[0]).toContain('Your card expires Sep 30, before you arrive, Expired');
+    expect(getRowLabels()[0]).toContain(
+      'Your NARM card expires Sep 30, before you arrive, Expired',
+    );
 
     await pressControl('Departure: Oct 2, 10 AM');
     await pressControl('Leave now', 'radio');
-    expect(getRowLabels()[0]).toContain('about 1 PM, Covered');
+    expect(getRowLabels()[0]).toContain('about 1:05 PM, Covered');
   });
 
   test('can be deleted and restored', async () => {

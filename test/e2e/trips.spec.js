@@ -3,18 +3,13 @@ import { NOW } from '../support/fixtures.js';
 import {
   expect,
   expectNoAccessibilityViolations,
+  getButton,
   openApp,
   selectTab,
   setOffline,
   test,
 } from '../support/preview.js';
-import {
-  getButton,
-  openTripTab,
-  selectEndpoint,
-  toggleSheet,
-  waitForRoute,
-} from '../support/tripPreview.js';
+import { openTripTab, selectEndpoint, toggleSheet, waitForRoute } from '../support/tripPreview.js';
 
 async function planTripToStLouis(page) {
   await selectEndpoint(page, 'end', 'St. Louis, MO');

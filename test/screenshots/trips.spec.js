@@ -1,14 +1,24 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { NOW } from '../support/fixtures.js';
-import { captureScreen, expect, setOffline, test } from '../support/preview.js';
-import { createSavedTrip, createStop } from '../support/tripFixtures.js';
 import {
+  captureScreen,
+  enlargeText,
+  expect,
   getButton,
-  openTripTab,
-  selectEndpoint,
-  toggleSheet,
-  waitForRoute,
-} from '../support/tripPreview.js';
+  setOffline,
+  test,
+} from '../support/preview.js';
+import { createSavedTrip, createStop } from '../support/tripFixtures.js';
+import { openTripTab, selectEndpoint, toggleSheet, waitForRoute } from '../support/tripPreview.js';
+
+function createExpiringStates(expiry) {
+  const states = createSampleStates(NOW);
+  const memberships = states.memberships.memberships.map((membership) => ({
+    ...membership,
+    expiry,
+  }));
+  return { ...states, memberships: { memberships } };
+}
 
 test('trip planning and itinerary', async ({ page }) => {
   await openTripTab(page);
@@ -83,13 +93,8 @@ test('trip failures and saved trips', async ({ page }) => {
 });
 
 test('trip with location denied and an expiring card', async ({ page }) => {
-  const states = createSampleStates(NOW);
-  const memberships = states.memberships.memberships.map((membership) => ({
-    ...membership,
-    expiry: '2027-01-08',
-  }));
   await openTripTab(page, {
-    states: { ...states, memberships: { memberships } },
+    states: createExpiringStates('2027-01-08'),
     location: { state: 'denied' },
   });
   await getButton(page, 'Choose a start').click();
@@ -132,4 +137,42 @@ test('trip with long names, an overnight stay and an unlisted stop', async ({ pa
   await captureScreen(page, 'trip-itinerary-long-text');
   await getButton(page, 'Share itinerary').scrollIntoViewIfNeeded();
   await captureScreen(page, 'trip-itinerary-overnight');
+});
+
+test('trip across a time zone with an overnight stay', async ({ page }) => {
+  await openTripTab(page, { states: createExpiringStates('2027-01-16') });
+  await selectEndpoint(page, 'end', 'Denver, CO');
+  await waitForRoute(page);
+  await getButton(page, /^Departure/).click();
+  await page.getByRole('radio', { name: 'Next Saturday' }).click();
+  await selectEndpoint(page, 'end', 'Denver Art Museum');
+  await waitForRoute(page);
+  await toggleSheet(page);
+  await page.getByRole('checkbox', { name: 'Open on arrival' }).click();
+  await getButton(page, /^Add stop/)
+    .last()
+    .click();
+  await captureScreen(page, 'trip-list-open-only');
+
+  await getButton(page, /^Itinerary/).click();
+  await page.getByRole('checkbox', { name: /^Stay the night/ }).click();
+  await getButton(page, 'Share itinerary').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trip-itinerary-time-zone');
+});
+
+test('trip between two museums in one city, then with large text', async ({ page }) => {
+  await openTripTab(page);
+  await selectEndpoint(page, 'start', 'American Writers Museum');
+  await selectEndpoint(page, 'end', 'Smart Museum of Art');
+  await waitForRoute(page);
+  await getButton(page, 'Add stop at American Writers Museum').click();
+  await captureScreen(page, 'trip-route-city');
+  await getButton(page, /^Itinerary/).click();
+  await captureScreen(page, 'trip-itinerary-city');
+
+  await enlargeText(page);
+  await page.getByRole('checkbox', { name: /^Stay the night/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'trip-itinerary-large-text');
+  await getButton(page, 'Add stops').click();
+  await captureScreen(page, 'trip-route-large-text');
 });

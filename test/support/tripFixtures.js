@@ -1,5 +1,4 @@
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../common/rules/geometry.js';
-import { findCorridorMuseums } from '../../trips/rules/corridor.js';
 import { createTripPlan } from '../../trips/rules/tripPlan.js';
 import {
   CHICAGO,
@@ -59,7 +58,6 @@ export function createPlan({ museums, memberships = [createMembership()], ...tri
   return createTripPlan({
     trip,
     museums,
-    corridorMuseums: findCorridorMuseums({ ...trip, museums }),
     coverageContext: { memberships, now: NOW },
     now: NOW,
   });

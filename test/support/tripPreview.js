@@ -1,22 +1,20 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { NOW } from './fixtures.js';
-import { expect, openApp, selectTab } from './preview.js';
+import { expect, getButton, openApp, selectTab } from './preview.js';
 
 export async function openTripTab(page, options) {
   await openApp(page, { states: createSampleStates(NOW), ...options });
   await selectTab(page, 'Trip');
 }
 
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Types `label` into the endpoint picker for `field` and presses the result with that name. */
+/** Types `label` into the endpoint picker for `field` and presses the first such result. */
 export async function selectEndpoint(page, field, label) {
   const fieldName = field === 'start' ? /^Start:|a start$/ : /^Destination:|a destination$/;
   await getButton(page, fieldName).click();
   await page.getByRole('textbox', { name: 'Town, ZIP code or museum' }).fill(label);
-  await getButton(page, label).first().click();
+  await getButton(page, new RegExp(`^${label}`))
+    .first()
+    .click();
 }
 
 export async function waitForRoute(page) {

@@ -15,7 +15,7 @@ const FILTER_LABELS = { isCoveredOnly: 'Covered only', isOpenOnly: 'Open on arri
 
 export function CorridorHeader({
   trip,
-  departureDate,
+  plan,
   museumCount,
   filters,
   isExpanded,
@@ -37,7 +37,7 @@ export function CorridorHeader({
       </Touchable>
       <PillRow>
         <CorridorPill trip={trip} />
-        <DeparturePill tripId={trip.id} departureDate={departureDate} />
+        <DeparturePill tripId={trip.id} plan={plan} />
         {Object.entries(FILTER_LABELS).map(([key, label]) => (
           <Pill
             key={key}

@@ -5,8 +5,8 @@ import { Sheet } from '../../common/components/Sheet.js';
 import { formatCount } from '../../common/rules/format.js';
 import { useMuseums } from '../../museums/hooks/useMuseums.js';
 import { useUnits } from '../../settings/hooks/useSettings.js';
-import { findCorridorMuseums } from '../rules/corridor.js';
-import { CORRIDOR_WIDTHS_KM, MAX_CORRIDOR_KM } from '../rules/tripSchema.js';
+import { getCachedCorridorMuseums } from '../rules/corridor.js';
+import { CORRIDOR_WIDTHS_KM } from '../rules/tripSchema.js';
 import { formatWholeDistance } from '../rules/tripText.js';
 import { setCorridorWidth } from '../stores/tripStore.js';
 import { OptionRow } from './OptionRow.js';
@@ -18,9 +18,8 @@ function formatCorridor(corridorKm, units) {
 function CorridorSheet({ trip, units, onClose }) {
   const museums = useMuseums();
   const { geometry } = trip;
-  const locations = findCorridorMuseums({ geometry, museums, corridorKm: MAX_CORRIDOR_KM });
   const countMuseums = (corridorKm) =>
-    locations.filter(({ offRouteKm }) => offRouteKm <= corridorKm).length;
+    getCachedCorridorMuseums({ geometry, museums, corridorKm }).length;
 
   function selectCorridor(corridorKm) {
     setCorridorWidth(trip.id, corridorKm);

@@ -15,19 +15,22 @@ import { OptionRow } from './OptionRow.js';
 const TITLE = 'When do you leave?';
 const TIME_ZONE_NOTE = "You leave by your phone's clock. Arrivals are in each museum's local time.";
 
-export function DeparturePill({ tripId, departureDate }) {
+export function DeparturePill({ tripId, plan: { departureDate, isLeavingNow } }) {
   const { DatePicker } = useServices();
   const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isLeavingNow = departureDate <= now;
-  const label = formatDeparture(departureDate, now);
+  const label = isLeavingNow ? 'Now' : formatDeparture(departureDate, now);
 
   function selectDeparture(date) {
-    if (date < now) showToast('That time has passed, so the trip leaves now.');
     setDeparture(tripId, date > now ? date : undefined);
     setIsSheetOpen(false);
     setIsPickerOpen(false);
+  }
+
+  function confirmPickedDate(date) {
+    if (date <= now) showToast('The trip leaves now. Choose a later time to plan ahead.');
+    selectDeparture(date);
   }
 
   function openPicker() {
@@ -70,9 +73,9 @@ export function DeparturePill({ tripId, departureDate }) {
         <DatePicker
           title={TITLE}
           mode="datetime"
-          initialValue={departureDate}
+          initialValue={departureDate > now ? departureDate : now}
           minimumDate={now}
-          onConfirm={selectDeparture}
+          onConfirm={confirmPickedDate}
           onCancel={() => setIsPickerOpen(false)}
         />
       )}

@@ -9,7 +9,6 @@ import { useServices } from '../../common/hooks/useServices.js';
 import { showRetryToast } from '../../common/stores/toastStore.js';
 import { radii } from '../../common/theme.js';
 import { MapView } from '../../map/components/MapView.js';
-import { createMuseumMarker } from '../../museums/rules/museumItems.js';
 import { useUnits } from '../../settings/hooks/useSettings.js';
 import { useStopActions } from '../hooks/useStopActions.js';
 import { useTripPlan } from '../hooks/useTrips.js';
@@ -19,6 +18,7 @@ import {
   formatItinerarySummary,
 } from '../rules/itineraryText.js';
 import { getRouteRegion } from '../rules/routeGeometry.js';
+import { createNumberedMarkers } from '../rules/tripPlan.js';
 import { DeparturePill } from './DeparturePill.js';
 import { ItineraryTimeline } from './ItineraryTimeline.js';
 
@@ -42,8 +42,8 @@ export function ItineraryDetails({ trip }) {
   const plan = useTripPlan(trip);
   const stopActions = useStopActions(trip.id);
   const shareItinerary = useShareAction(formatItinerary({ trip, plan, units }));
-  const region = useMemo(() => getRouteRegion(trip.geometry), [trip.geometry]);
-  const markers = useMemo(() => plan.stops.map(createMuseumMarker), [plan.stops]);
+  const markers = useMemo(() => createNumberedMarkers(plan.stops), [plan.stops]);
+  const region = useMemo(() => getRouteRegion(trip.geometry, markers), [trip.geometry, markers]);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -68,7 +68,7 @@ export function ItineraryDetails({ trip }) {
           {`Trip to ${trip.endLabel}`}
         </Text>
         <Text variant="secondary">{formatItinerarySummary(plan, units)}</Text>
-        <DeparturePill tripId={trip.id} departureDate={plan.departureDate} />
+        <DeparturePill tripId={trip.id} plan={plan} />
       </View>
       {plan.missingItems.map((item) => (
         <Banner
@@ -97,7 +97,7 @@ export function ItineraryDetails({ trip }) {
 }
 
 const styles = StyleSheet.create({
-  map: { aspectRatio: 2.3, borderRadius: radii.sheet },
+  map: { aspectRatio: 2, borderRadius: radii.sheet },
   titles: { alignItems: 'flex-start', gap: 4 },
   buttons: { gap: 10, marginTop: 4 },
   notice: { textAlign: 'center' },

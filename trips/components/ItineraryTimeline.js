@@ -8,7 +8,7 @@ import { MapPin } from '../../map/components/MapPin.js';
 import { RouteEndPin, RouteStartPin } from '../../map/components/ReferencePins.js';
 import { useMuseum } from '../../museums/hooks/useMuseums.js';
 import { useUnits } from '../../settings/hooks/useSettings.js';
-import { formatEndpointTime } from '../rules/arrivalText.js';
+import { formatDestinationTime, formatStartTime } from '../rules/arrivalText.js';
 import { getTripEndpoints } from '../rules/endpoints.js';
 import { formatDrive } from '../rules/tripText.js';
 import { StopCard } from './StopCard.js';
@@ -44,26 +44,31 @@ function LegRow({ leg, from, to }) {
 }
 
 export function ItineraryTimeline({ trip, plan, stopActions }) {
-  const { departureDate, stops, destination } = plan;
+  const { stops, destination } = plan;
   const { start, end } = getTripEndpoints(trip);
   // Directions to a museum with only its town's coordinates need the museum's record.
   const startMuseum = useMuseum(start.museumId);
   const endMuseum = useMuseum(end.museumId);
+  const startsAtStop = stops[0]?.leg.minutes === 0;
   const origins = [startMuseum ?? start, ...stops.map(({ museum }) => museum)];
 
   return (
     <View>
-      <EndpointRow
-        pin={<RouteStartPin />}
-        label={start.label}
-        timeText={`Leave ${formatEndpointTime(departureDate, plan)}`}
-      />
+      {!startsAtStop && (
+        <EndpointRow
+          pin={<RouteStartPin />}
+          label={start.label}
+          timeText={`Leave ${formatStartTime(plan)}`}
+        />
+      )}
       {stops.map((stop, index) => {
         const isFinal = !destination && index === stops.length - 1;
         const pin = <MapPin coverageStatus={stop.coverageStatus} label={String(index + 1)} />;
         return (
           <Fragment key={stop.museum.id}>
-            <LegRow leg={stop.leg} from={origins[index]} to={stop.museum} />
+            {stop.leg.minutes > 0 && (
+              <LegRow leg={stop.leg} from={origins[index]} to={stop.museum} />
+            )}
             <TimelineRow marker={pin} isLast={isFinal}>
               <StopCard stop={stop} isFinal={isFinal} stopActions={stopActions} />
             </TimelineRow>
@@ -77,7 +82,7 @@ export function ItineraryTimeline({ trip, plan, stopActions }) {
             isLast
             pin={<RouteEndPin />}
             label={end.label}
-            timeText={`Arrive ${formatEndpointTime(destination.arrivalAt, plan)}`}
+            timeText={`Arrive ${formatDestinationTime(plan)}`}
           />
         </>
       )}

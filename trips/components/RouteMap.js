@@ -4,17 +4,13 @@ import { IconButton } from '../../common/components/IconButton.js';
 import { spacing } from '../../common/theme.js';
 import { MapView } from '../../map/components/MapView.js';
 import { useDevicePosition } from '../../map/hooks/useLocation.js';
-import { createMuseumMarker } from '../../museums/rules/museumItems.js';
 import { getRouteRegion } from '../rules/routeGeometry.js';
-
-function createMarker(entry, index) {
-  return { ...createMuseumMarker(entry), label: String(index + 1) };
-}
+import { createNumberedMarkers } from '../rules/tripPlan.js';
 
 export function RouteMap({ geometry, entries, padding, onOpenMuseum }) {
   const mapRef = useRef(null);
   const position = useDevicePosition();
-  const markers = useMemo(() => entries.map(createMarker), [entries]);
+  const markers = useMemo(() => createNumberedMarkers(entries), [entries]);
   const [initialRegion] = useState(() => getRouteRegion(geometry, markers));
   const fitRoute = () => mapRef.current.moveToRegion(getRouteRegion(geometry, markers));
 

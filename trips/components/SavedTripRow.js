@@ -7,17 +7,17 @@ import { formatCount } from '../../common/rules/format.js';
 import { showToast } from '../../common/stores/toastStore.js';
 import { colors, spacing, surfaces, tones } from '../../common/theme.js';
 import { useUnits } from '../../settings/hooks/useSettings.js';
-import { getDepartureDate } from '../rules/schedule.js';
+import { getUpcomingDeparture } from '../rules/savedTrips.js';
 import { formatDeparture, formatRouteSummary, formatTripTitle } from '../rules/tripText.js';
 import { deleteTrip, restoreTrip } from '../stores/tripStore.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 
 function formatPlanSummary(trip, now) {
   const stopCount = trip.itineraryItems.length;
-  const departureDate = getDepartureDate(trip, now);
+  const departureAt = getUpcomingDeparture(trip, now);
   return [
     stopCount > 0 && formatCount(stopCount, 'stop'),
-    departureDate > now && formatDeparture(departureDate, now),
+    departureAt && formatDeparture(new Date(departureAt), now),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_CHROME_PROPS } from '../../common/components/SheetChrome.js';
@@ -37,6 +37,12 @@ export function TripRoute({ planner }) {
   const toggleExpanded = () =>
     sheetRef.current.snapToIndex(isExpanded ? HALF_INDEX : EXPANDED_INDEX);
   useAndroidBack(useIsFocused(), isExpanded ? toggleExpanded : planner.closeTrip);
+
+  // The expanded sheet hides the endpoint card, which shows a request's progress or failure.
+  const hasRequestStatus = planner.isPending || Boolean(planner.failure);
+  useEffect(() => {
+    if (hasRequestStatus) sheetRef.current.snapToIndex(HALF_INDEX);
+  }, [hasRequestStatus]);
 
   const openMuseum = useCallback(
     (museumId) => navigation.navigate('MuseumSheet', { museumId }),
@@ -79,7 +85,7 @@ export function TripRoute({ planner }) {
       >
         <CorridorHeader
           trip={trip}
-          departureDate={plan.departureDate}
+          plan={plan}
           museumCount={entries.length}
           filters={filters}
           isExpanded={isExpanded}

@@ -43,6 +43,12 @@ export function useTripPlanner() {
     });
   }
 
+  function planNewTrip(end) {
+    // Without a start there is no request, so the open route would stay under the new destination.
+    if (!defaultStart) setTripId(null);
+    planRoute({ start: defaultStart, end });
+  }
+
   const retryRoute = () => planRoute(endpoints, trip);
   useRetryToast(request.error, retryRoute);
 
@@ -57,6 +63,6 @@ export function useTripPlanner() {
     closeTrip: () => openTrip(null),
     setEndpoint: (field, endpoint) => planRoute({ ...endpoints, [field]: endpoint }, trip),
     swapEndpoints: () => planRoute({ start: endpoints.end, end: endpoints.start }, trip),
-    planNewTrip: (end) => planRoute({ start: defaultStart, end }),
+    planNewTrip,
   };
 }

@@ -1,9 +1,15 @@
 import { getZonedDateTime } from '../../common/rules/calendar.js';
 import { formatClockTime, formatDate } from '../../common/rules/format.js';
 import { describeOpenStatus } from '../../museums/rules/hoursText.js';
+import { isStopLikelyClosed } from './arrival.js';
 import { formatDateTime, formatRelativeTime, getDeviceDateTime } from './tripText.js';
 
 const STOP_TONES = { closed: 'negative', byAppointment: 'warning' };
+const NEAR_CLOSING_STATUS_TEXT = {
+  label: 'Near closing',
+  detail: ' when you arrive',
+  tone: 'warning',
+};
 
 function isInOtherTimeZone({ arrivalAt, localArrival }) {
   return getDeviceDateTime(arrivalAt).time !== localArrival.time;
@@ -18,7 +24,9 @@ function isStatusKnown({ status }) {
 }
 
 /** Returns `{ label, detail, tone }` for `OpenStatusLine`, such as "Open when you arrive". */
-export function describeArrivalStatus({ openStatus, item }) {
+export function describeArrivalStatus({ openStatus, isNearClosing, item }) {
+  if (isNearClosing && openStatus.status === 'open') return NEAR_CLOSING_STATUS_TEXT;
+
   const { label, tone } = describeOpenStatus(openStatus);
   const isClosed = openStatus.status === 'closed';
   const verb = isClosed && !item ? 'pass' : 'arrive';
@@ -37,20 +45,26 @@ export function describeArrival(entry, departureDate) {
   return { ...statusText, detail: `${prefix} about ${time}${getTimeZoneSuffix(entry)}` };
 }
 
-function describeClosing({ item, openStatus: { status, closesAt, isStale } }) {
+function describeClosing({ item, closesDuringVisit, openStatus: { status, closesAt, isStale } }) {
   const verb = isStale || status === 'holiday' ? 'Usually closes' : 'Closes';
-  return `${verb} at ${formatClockTime(closesAt.time)}${item ? ', before your visit ends' : ''}`;
+  const suffix = item && closesDuringVisit ? ', before your visit ends' : '';
+  return `${verb} at ${formatClockTime(closesAt.time)}${suffix}`;
+}
+
+function describeExpiringCard({ expiry, program }) {
+  const cardName = program ? `${program} card` : 'card';
+  return `Your ${cardName} expires ${formatDate(expiry, 'MMM d')}, before you arrive`;
 }
 
 /** Returns the sentences, possibly none, that qualify the status or coverage of `entry`. */
 export function getArrivalNotes(entry) {
   const { opensAt, isStale } = entry.openStatus;
   return [
-    entry.closesDuringVisit && describeClosing(entry),
+    (entry.isNearClosing || entry.closesDuringVisit) && describeClosing(entry),
     opensAt?.dayOffset === 0 &&
       `${isStale ? 'Usually opens' : 'Opens'} at ${formatClockTime(opensAt.time)}`,
-    entry.upcomingExpiry &&
-      `Your card expires ${formatDate(entry.upcomingExpiry, 'MMM d')}, before you arrive`,
+    isStopLikelyClosed(entry) && 'Most museums are closed at this time',
+    entry.expiringCard && describeExpiringCard(entry.expiringCard),
   ].filter(Boolean);
 }
 
@@ -61,8 +75,19 @@ export function formatVisitPeriod(stop) {
   return period + getTimeZoneSuffix(stop);
 }
 
-/** Formats a time at the start or destination, which have no known time zone, as device time. */
-export function formatEndpointTime(instant, { entries }) {
+function formatDeviceTime(instant, entries) {
   const crossesTimeZones = [entries[0], entries.at(-1)].filter(Boolean).some(isInOtherTimeZone);
   return formatDateTime(getDeviceDateTime(instant)) + (crossesTimeZones ? ' your time' : '');
+}
+
+/** Formats the departure of a trip plan in the device's time zone, in which it was chosen. */
+export function formatStartTime({ departureDate, entries }) {
+  return formatDeviceTime(departureDate, entries);
+}
+
+/** Formats the arrival at a plan's `destination` in its time zone, or else in the device's. */
+export function formatDestinationTime({ destination: { arrivalAt, timeZone }, entries }) {
+  if (!timeZone) return formatDeviceTime(arrivalAt, entries);
+  const localArrival = getZonedDateTime(arrivalAt, timeZone);
+  return formatDateTime(localArrival) + getTimeZoneSuffix({ arrivalAt, localArrival });
 }

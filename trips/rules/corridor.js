@@ -1,8 +1,10 @@
 import Flatbush from 'flatbush';
 import { EARTH_RADIUS_KM, RADIANS_PER_DEGREE } from '../../common/rules/geometry.js';
 import { memoizeByReference } from '../../common/rules/memoize.js';
+import { MAX_CORRIDOR_KM } from './tripSchema.js';
 
 const INDEX_NODE_SIZE = 8;
+const METERS_PER_KM = 1000;
 
 function convertToUnitVector(lon, lat) {
   const latitudeCosine = Math.cos(lat * RADIANS_PER_DEGREE);
@@ -80,7 +82,12 @@ function locateMuseum({ spatialIndex, segments }, museum, corridorKm) {
   const offRouteKm = getArcLengthKm(point, projection);
   if (offRouteKm > corridorKm) return undefined;
   const alongRouteKm = segment.startKm + getArcLengthKm(segment.from, projection);
-  return { museum, alongRouteKm, offRouteKm };
+  // Rounding makes the museums at one vertex tie, so that a start museum sorts first.
+  return {
+    museum,
+    alongRouteKm: Math.round(alongRouteKm * METERS_PER_KM) / METERS_PER_KM,
+    offRouteKm,
+  };
 }
 
 export function compareRouteOrder(first, second) {
@@ -101,4 +108,16 @@ export function findCorridorMuseums({ geometry, museums, corridorKm }) {
     .map((museum) => locateMuseum(routeIndex, museum, corridorKm))
     .filter(Boolean)
     .sort(compareRouteOrder);
+}
+
+const getWidestCorridorSearch = memoizeByReference((geometry) =>
+  memoizeByReference((museums) =>
+    findCorridorMuseums({ geometry, museums, corridorKm: MAX_CORRIDOR_KM }),
+  ),
+);
+
+/** A cached `findCorridorMuseums` for a `corridorKm` of at most `MAX_CORRIDOR_KM`. */
+export function getCachedCorridorMuseums({ geometry, museums, corridorKm }) {
+  const locations = getWidestCorridorSearch(geometry)(museums);
+  return locations.filter(({ offRouteKm }) => offRouteKm <= corridorKm);
 }

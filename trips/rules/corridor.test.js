@@ -32,6 +32,17 @@ test('orders museums along the route, including those beyond its ends', () => {
   expect(getIds(findLocations(museums))).toEqual(['km -8', 'km 30', 'km 200', 'km 409']);
 });
 
+test('orders a museum at the start before one behind the start', () => {
+  const start = { id: 'start', lat: 41.8855, lon: -87.6249 };
+  const museums = [{ id: 'behind', lat: 41.8943, lon: -87.6263 }, start];
+  const geometry = [
+    [start.lon, start.lat + 1e-9],
+    [-87.6249, 41.8],
+  ];
+
+  expect(getIds(findLocations(museums, { geometry }))).toEqual(['start', 'behind']);
+});
+
 test('accepts a route of zero length', () => {
   const position = [CHICAGO.lon, CHICAGO.lat];
 

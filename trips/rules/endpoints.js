@@ -1,5 +1,5 @@
 import { getDistanceKm, hasCoordinates } from '../../common/rules/geometry.js';
-import { sortMuseumsByDistance } from '../../museums/rules/lookup.js';
+import { findNearestMuseums } from '../../museums/rules/lookup.js';
 import { SAME_ENDPOINT_RADIUS_KM } from './savedTrips.js';
 
 const MAX_LOCALITY_DISTANCE_KM = 40;
@@ -23,7 +23,7 @@ export function createMuseumEndpoint({ id, name, lat, lon }) {
 
 /** Labels `position` by the nearest museum's town, since a saved trip outlives the position. */
 export function createPositionEndpoint({ lat, lon }, museums) {
-  const [nearest] = sortMuseumsByDistance(museums, { lat, lon });
+  const [nearest] = findNearestMuseums(museums, { lat, lon }, { limit: 1 });
   const label =
     nearest?.distanceKm <= MAX_LOCALITY_DISTANCE_KM
       ? `${nearest.museum.city} area`

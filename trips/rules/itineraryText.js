@@ -4,7 +4,8 @@ import { COVERAGE_BADGES } from '../../memberships/rules/coverageBadges.js';
 import { formatLocality } from '../../museums/rules/museumText.js';
 import {
   describeArrivalStatus,
-  formatEndpointTime,
+  formatDestinationTime,
+  formatStartTime,
   formatVisitPeriod,
   getArrivalNotes,
 } from './arrivalText.js';
@@ -13,7 +14,7 @@ import { getTotalDrive } from './tripPlan.js';
 import { formatDrive, formatTripTitle } from './tripText.js';
 
 export const OVERNIGHT_LABEL = `Stay the night, leave at ${formatClockTime(MORNING_DEPARTURE_TIME)}`;
-export const ESTIMATE_NOTICE = `Times are estimates without traffic or breaks. ${CONFIRM_NOTICE}`;
+export const ESTIMATE_NOTICE = `Times are estimates that allow for parking, but not for traffic or breaks. ${CONFIRM_NOTICE}`;
 
 /** Returns "2 stops · 301 mi · 5 h of driving". */
 export function formatItinerarySummary(plan, units) {
@@ -38,13 +39,13 @@ function formatStop(stop, index) {
 
 /** Returns the `{ title, message }` of `shareText` for a trip and its `createTripPlan` result. */
 export function formatItinerary({ trip, plan, units }) {
-  const { departureDate, stops, destination } = plan;
+  const { stops, destination } = plan;
   const title = formatTripTitle(trip);
   const paragraphs = [
     `${title}\n${formatItinerarySummary(plan, units)}`,
-    `Start: ${trip.startLabel}\n${formatEndpointTime(departureDate, plan)}`,
+    `Start: ${trip.startLabel}\n${formatStartTime(plan)}`,
     ...stops.map(formatStop),
-    destination && `Arrive: ${trip.endLabel}\n${formatEndpointTime(destination.arrivalAt, plan)}`,
+    destination && `Arrive: ${trip.endLabel}\n${formatDestinationTime(plan)}`,
     `Planned with Rotunda. ${ESTIMATE_NOTICE}`,
   ];
   return { title, message: paragraphs.filter(Boolean).join('\n\n') };

@@ -18,25 +18,25 @@ test('the shared text has the time, status and coverage of each stop', () => {
   const { message } = formatItinerary({ trip: createSavedTrip(), plan, units: 'km' });
 
   expect(message).toBe(`Chicago, IL to Northport, MI
-2 stops · 400 km · 4 h of driving
+2 stops · 400 km · 4 h 15 min of driving
 
 Start: Chicago, IL
 Fri, Jan 8 · 12 PM your time
 
 1. Harbor Museum
 1 Example Street, Chicago, IL
-Fri, Jan 8 · 1 PM – 2:30 PM
+Fri, Jan 8 · 1:05 PM – 2:35 PM
 Open when you arrive · Covered
 
 2. Pine Garden
 1 Example Street, Chicago, IL
-Fri, Jan 8 · 4:30 PM – 6 PM local time
-Open when you arrive · Not in your programs
+Fri, Jan 8 · 4:40 PM – 6:10 PM local time
+Near closing when you arrive · Not in your programs
 Closes at 5 PM, before your visit ends
 Stay the night, leave at 9 AM
 
 Arrive: Northport, MI
-Sat, Jan 9 · 10 AM your time
+Sat, Jan 9 · 10:05 AM your time
 
-Planned with Rotunda. Times are estimates without traffic or breaks. Details, hours and benefits can change. Confirm with the museum before you visit.`);
+Planned with Rotunda. Times are estimates that allow for parking, but not for traffic or breaks. Details, hours and benefits can change. Confirm with the museum before you visit.`);
 });

@@ -10,6 +10,11 @@ export function createItineraryItem(museumId, museumName) {
   return { museumId, museumName, visitMinutes: DEFAULT_VISIT_MINUTES };
 }
 
+/** Returns the `departureAt` of the optional `trip` if it is after the `Date` `now`. */
+export function getUpcomingDeparture(trip, now) {
+  return trip?.departureAt && new Date(trip.departureAt) > now ? trip.departureAt : undefined;
+}
+
 /**
  * Builds a trip from a `/route` response and the `{ label, lat, lon }` endpoints of its request.
  * The corridor and departure come from the optional `previousTrip`. A museum at `end` is a stop.
@@ -29,7 +34,7 @@ export function createTrip({ id, now, route, previousTrip, ...endpoints }) {
     distanceM: route.distanceM,
     durationS: route.durationS,
     createdAt: now.toISOString(),
-    departureAt: previousTrip?.departureAt,
+    departureAt: getUpcomingDeparture(previousTrip, now),
     itineraryItems: end.museumId ? [createItineraryItem(end.museumId, endLabel)] : [],
   };
 }
@@ -50,7 +55,8 @@ export function findDuplicateTrip(trips, trip) {
 /** Puts `trip` first. It replaces a duplicate and takes that trip's id, settings and stops. */
 export function addTrip(trips, trip) {
   const duplicate = findDuplicateTrip(trips, trip);
-  const { id, corridorKm, departureAt = trip.departureAt, itineraryItems } = duplicate ?? trip;
+  const { id, corridorKm, itineraryItems } = duplicate ?? trip;
+  const departureAt = getUpcomingDeparture(duplicate, new Date(trip.createdAt)) ?? trip.departureAt;
   return [
     { ...trip, id, corridorKm, departureAt, itineraryItems },
     ...trips.filter((savedTrip) => savedTrip !== duplicate),

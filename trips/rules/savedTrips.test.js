@@ -48,6 +48,12 @@ describe('createTrip', () => {
 
     expect(trip).toMatchObject(settings);
   });
+
+  test('drops a past departure of the previous trip', () => {
+    const previousTrip = createSavedTrip({ departureAt: '2027-01-08T15:00:00.000Z' });
+
+    expect(createTripForRoute(createRoute(), { previousTrip }).departureAt).toBeUndefined();
+  });
 });
 
 describe('a winding 3,000 km route with 30,000 positions', () => {
@@ -103,6 +109,15 @@ describe('addTrip', () => {
     const trips = addTrip([...createTrips(1), createSavedTrip(savedFields)], trip);
 
     expect(trips).toMatchObject([{ ...savedFields, durationS: 999 }, { id: '1' }]);
+  });
+
+  test.each([
+    ['keeps the upcoming', '2027-01-09T15:00:00.000Z', '2027-01-09T15:00:00.000Z'],
+    ['replaces the past', '2026-12-19T15:00:00.000Z', '2027-01-16T15:00:00.000Z'],
+  ])('%s departure of a duplicate', (_description, departureAt, expected) => {
+    const trip = createSavedTrip({ departureAt: '2027-01-16T15:00:00.000Z' });
+
+    expect(addTrip([createSavedTrip({ departureAt })], trip)[0].departureAt).toBe(expected);
   });
 
   test('keeps two trips with equal labels and distant starts', () => {

@@ -9,19 +9,16 @@ import { getRouteLengthKm } from './corridor.js';
 export const MORNING_DEPARTURE_TIME = '09:00';
 // A visit that ends before 5 AM is followed by the morning of the same date.
 const HOURS_TO_NEXT_MORNING_DATE = 19;
-const ARRIVAL_INTERVAL_MS = 5 * MS_PER_MINUTE;
+const TIME_STEP_MINUTES = 5;
+const PARKING_MINUTES = 5;
 // Local streets: 1.3 km of road per straight-line kilometre, at 40 km/h.
 const CIRCUITY_FACTOR = 1.3;
 const LOCAL_MINUTES_PER_KM = 1.5;
 const MAX_DIRECT_LEG_KM = 10;
-
-/** Returns the trip's departure as a `Date`: `now` if none is set or if it has passed. */
-export function getDepartureDate({ departureAt }, now) {
-  return departureAt && new Date(departureAt) > now ? new Date(departureAt) : now;
-}
+const EMPTY_LEG = { distanceKm: 0, minutes: 0 };
 
 /** Returns `{ distanceKm, minutes }` between two `{ point, roadKm, offRouteKm }` waypoints. */
-function estimateLeg(from, to, routeMinutesPerKm) {
+function estimateDrive(from, to, routeMinutesPerKm) {
   const routeKm = to.roadKm - from.roadKm;
   const detourKm = (from.offRouteKm + to.offRouteKm) * CIRCUITY_FACTOR;
   const routeLeg = {
@@ -36,10 +33,27 @@ function estimateLeg(from, to, routeMinutesPerKm) {
   return directLeg.minutes < routeLeg.minutes ? directLeg : routeLeg;
 }
 
+function roundUpToMultiple(value, step) {
+  return Math.ceil(value / step) * step;
+}
+
+/** Returns the timestamp of the first multiple of `TIME_STEP_MINUTES` at or after `instant`. */
+export function roundUpToTimeStep(instant) {
+  return roundUpToMultiple(instant.getTime(), TIME_STEP_MINUTES * MS_PER_MINUTE);
+}
+
+/** Adds parking to `estimateDrive` and rounds it, so that the displayed legs and times add up. */
+function estimateLeg(from, to, routeMinutesPerKm) {
+  const { distanceKm, minutes } = estimateDrive(from, to, routeMinutesPerKm);
+  return {
+    distanceKm,
+    minutes: roundUpToMultiple(Math.round(minutes) + PARKING_MINUTES, TIME_STEP_MINUTES),
+  };
+}
+
 // Hours are checked at the rounded time, so the displayed time and status always agree.
 function getArrivalDate(leaveAt, leg) {
-  const timestamp = leaveAt.getTime() + Math.round(leg.minutes) * MS_PER_MINUTE;
-  return new Date(Math.ceil(timestamp / ARRIVAL_INTERVAL_MS) * ARRIVAL_INTERVAL_MS);
+  return new Date(roundUpToTimeStep(leaveAt) + leg.minutes * MS_PER_MINUTE);
 }
 
 function getNextMorning(instant, timeZone) {
@@ -76,7 +90,8 @@ export function scheduleTrip({ trip, locations, departureDate }) {
   const entries = locations.map(({ museum, alongRouteKm, offRouteKm }) => {
     const roadKm = alongRouteKm * roadKmPerLineKm;
     const waypoint = { point: museum, roadKm, offRouteKm };
-    const leg = estimateLeg(origin, waypoint, routeMinutesPerKm);
+    const isStart = origin.point.museumId === museum.id;
+    const leg = isStart ? EMPTY_LEG : estimateLeg(origin, waypoint, routeMinutesPerKm);
     const arrivalAt = getArrivalDate(origin.leaveAt, leg);
     const entry = { museum, roadKm, offRouteKm, leg, arrivalAt };
     const item = itemsByMuseumId.get(museum.id);

@@ -9,26 +9,42 @@ const getNames = (entries) => entries.map(({ museum }) => museum.name);
 const getTimes = ({ entries }) => entries.map(({ localArrival }) => localArrival.time);
 
 describe('arrival times', () => {
-  test('are proportional to the distance along the route', () => {
-    expect(getTimes(createPlan({ museums: MUSEUMS }))).toEqual(['13:00', '15:00']);
+  test('are proportional to the distance along the route, plus 5 minutes for parking', () => {
+    expect(getTimes(createPlan({ museums: MUSEUMS }))).toEqual(['13:05', '15:05']);
   });
 
   test('start from the departure time', () => {
     const plan = createPlan({ museums: MUSEUMS, departureAt: '2027-01-09T14:00:00.000Z' });
 
-    expect(plan.entries[0].localArrival).toEqual({ date: '2027-01-09', time: '09:00' });
+    expect(plan.entries[0].localArrival).toEqual({ date: '2027-01-09', time: '09:05' });
   });
 
-  test('start from now if the departure has passed', () => {
+  test('start from now once the scheduled trip has ended', () => {
     const plan = createPlan({ museums: MUSEUMS, departureAt: '2027-01-02T14:00:00.000Z' });
 
     expect(plan.departureDate).toEqual(NOW);
   });
 
+  test('keep the departure while the trip is in progress', () => {
+    const plan = createPlan({
+      museums: MUSEUMS,
+      departureAt: '2027-01-07T18:00:00.000Z',
+      itineraryItems: [createStop('A', { isOvernight: true })],
+    });
+
+    expect(plan.entries[1].localArrival).toEqual({ date: '2027-01-08', time: '11:05' });
+  });
+
+  test('allow 10 minutes for a leg of 500 m', () => {
+    const museums = [createRouteMuseum('A', 0, { offRouteKm: 0.5 })];
+
+    expect(createPlan({ museums }).entries[0].leg.minutes).toBe(10);
+  });
+
   test('include the detour to a museum, which delays no other until it is a stop', () => {
     const museums = [createRouteMuseum('A', 100, { offRouteKm: 7.5 }), MUSEUMS[1]];
 
-    expect(getTimes(createPlan({ museums }))).toEqual(['13:15', '15:00']);
+    expect(getTimes(createPlan({ museums }))).toEqual(['13:20', '15:05']);
   });
 
   test('shift after a stop by its visit length and its detour in both directions', () => {
@@ -36,8 +52,8 @@ describe('arrival times', () => {
 
     const plan = createPlan({ museums, itineraryItems: [createStop('A', { visitMinutes: 60 })] });
 
-    expect(getTimes(plan)).toEqual(['13:15', '16:30']);
-    expect(plan.destination.arrivalAt).toEqual(new Date('2027-01-08T17:30:00-06:00'));
+    expect(getTimes(plan)).toEqual(['13:20', '16:40']);
+    expect(plan.destination.arrivalAt).toEqual(new Date('2027-01-08T17:40:00-06:00'));
   });
 
   test('do not return to the route between two museums in one town', () => {
@@ -45,7 +61,7 @@ describe('arrival times', () => {
 
     const plan = createPlan({ museums, itineraryItems: [createStop('km 100')] });
 
-    expect(getTimes(plan)).toEqual(['13:15', '14:50']);
+    expect(getTimes(plan)).toEqual(['13:20', '15:00']);
   });
 
   test("resume at 9 AM in the stop's time zone after an overnight stay", () => {
@@ -53,7 +69,7 @@ describe('arrival times', () => {
 
     const plan = createPlan({ museums, itineraryItems: [createStop('A', { isOvernight: true })] });
 
-    expect(plan.entries[1].localArrival).toEqual({ date: '2027-01-09', time: '12:00' });
+    expect(plan.entries[1].localArrival).toEqual({ date: '2027-01-09', time: '12:05' });
   });
 
   test.each([
@@ -64,7 +80,7 @@ describe('arrival times', () => {
 
     const plan = createPlan({ museums: MUSEUMS, departureAt, itineraryItems });
 
-    expect(plan.entries[1].localArrival).toEqual({ date, time: '11:00' });
+    expect(plan.entries[1].localArrival).toEqual({ date, time: '11:05' });
   });
 
   test('move to the next opening for a stop that waits for it', () => {
@@ -74,7 +90,7 @@ describe('arrival times', () => {
       itineraryItems: [createStop('A', { waitsForOpening: true })],
     });
 
-    expect(getTimes(plan)).toEqual(['10:00', '13:30']);
+    expect(getTimes(plan)).toEqual(['10:00', '13:35']);
     expect(plan.stops[0].openStatus.status).toBe('open');
   });
 
@@ -86,7 +102,7 @@ describe('arrival times', () => {
       itineraryItems: [createStop('A', { waitsForOpening: true })],
     });
 
-    expect(getTimes(plan)).toEqual(['13:00']);
+    expect(getTimes(plan)).toEqual(['13:05']);
   });
 });
 
@@ -112,10 +128,10 @@ describe('status on arrival', () => {
   });
 
   test.each([
-    [120, false],
-    [150, true],
+    [115, false],
+    [120, true],
   ])(
-    'for a %i minute visit 2 hours before closing, hasScheduleConflict is %s',
+    'for a %i minute visit 115 minutes before closing, hasScheduleConflict is %s',
     (visitMinutes, expected) => {
       const plan = createPlan({
         museums: MUSEUMS,
@@ -123,6 +139,20 @@ describe('status on arrival', () => {
       });
 
       expect(hasScheduleConflict(plan.stops[0])).toBe(expected);
+    },
+  );
+
+  test.each([
+    [10, '12:45', true],
+    [10, '12:50', false],
+    [400, '16:55', true],
+    [400, '17:00', false],
+  ])(
+    'after %i km to a museum that closes at %s, isNearClosing is %s',
+    (routeKm, close, expected) => {
+      const museums = [createRouteMuseum('A', routeKm, { hours: createHours({ close }) })];
+
+      expect(createPlan({ museums }).entries[0].isNearClosing).toBe(expected);
     },
   );
 
@@ -148,7 +178,16 @@ describe('stops', () => {
     const plan = createPlan({ museums: MUSEUMS, itineraryItems: [createStop('Removed')] });
 
     expect(plan.missingItems).toEqual([createStop('Removed')]);
-    expect(getTimes(plan)).toEqual(['13:00', '15:00']);
+    expect(getTimes(plan)).toEqual(['13:05', '15:05']);
+  });
+
+  test('have no leg before the start museum', () => {
+    const museum = createRouteMuseum('Start', 0);
+    const start = { lat: museum.lat, lon: museum.lon, museumId: 'Start' };
+
+    const plan = createPlan({ museums: [museum], start, itineraryItems: [createStop('Start')] });
+
+    expect(plan.stops[0].leg).toEqual({ distanceKm: 0, minutes: 0 });
   });
 
   test('have no further leg after the destination museum', () => {
@@ -167,10 +206,11 @@ describe('filterEntries', () => {
     createRouteMuseum('Not covered', 100, { programs: ['AHS'] }),
     createRouteMuseum('No hours', 150, { hours: [] }),
     createRouteMuseum('Stop', 200, { programs: ['AHS'], hours: [] }),
+    createRouteMuseum('Near closing', 300, { hours: createHours({ close: '15:15' }) }),
   ];
 
   test.each([
-    ['isCoveredOnly', ['Covered and open', 'No hours', 'Stop']],
+    ['isCoveredOnly', ['Covered and open', 'No hours', 'Stop', 'Near closing']],
     ['isOpenOnly', ['Covered and open', 'Not covered', 'Stop']],
   ])('%s keeps matching museums and every stop', (filterName, expected) => {
     const { entries } = createPlan({ museums, itineraryItems: [createStop('Stop')] });

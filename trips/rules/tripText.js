@@ -67,9 +67,10 @@ export function getDeviceDateTime(instant) {
   return { date: getDeviceDate(instant), time: format(instant, 'HH:mm') };
 }
 
+/** Returns "Today 3 PM" or "Sat 9 AM", or "Left 9 AM" for a `departureDate` before `now`. */
 export function formatDeparture(departureDate, now) {
-  if (departureDate <= now) return 'Now';
   const time = formatRelativeTime(getDeviceDateTime(departureDate), now);
+  if (departureDate < now) return `Left ${time}`;
   return getDeviceDate(departureDate) === getDeviceDate(now) ? `Today ${time}` : time;
 }
 

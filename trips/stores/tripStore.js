@@ -9,6 +9,9 @@ export const useTripStore = createPersistentStore({
   version: 1,
   schema: z.object({ trips: z.array(tripSchema) }),
   initialState: { trips: [] },
+  mergeStates: (storedState, unsavedState) => ({
+    trips: mergeTrips(unsavedState.trips, storedState.trips),
+  }),
 });
 
 function updateTrips(transformTrips) {
