@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { readNaturalEarthFeatures } from './naturalEarth.js';
+import { parseNaturalEarthArgument, readNaturalEarthFeatures } from './naturalEarth.js';
 import { createBarrierPredicate } from './roads/barriers.js';
 import { connectComponents, removeSmallComponents } from './roads/components.js';
 import { addFerries, readFerryLines } from './roads/ferries.js';
@@ -17,11 +17,7 @@ const BARRIER_LAYER_PATHS = [
   'cultural/ne_10m_admin_0_boundary_lines_land',
 ];
 
-const [naturalEarthDirectory] = process.argv.slice(2);
-if (!naturalEarthDirectory) {
-  console.error('Usage: npm run data:roads -- NATURAL_EARTH_DIRECTORY');
-  process.exit(1);
-}
+const naturalEarthDirectory = parseNaturalEarthArgument('data:roads');
 
 const readLayer = (layerPath) => readNaturalEarthFeatures(naturalEarthDirectory, layerPath);
 const ferryLines = await readFerryLines();

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { zipSync } from 'fflate';
+import { parseNaturalEarthArgument } from './naturalEarth.js';
 import { getTilePath, listArchiveTiles } from './tiles/archiveTiles.js';
 import { encodeArchiveTile } from './tiles/encodeArchiveTile.js';
 import { extractTileSource } from './tiles/extractTileSource.js';
@@ -20,11 +21,7 @@ async function buildArchive(source) {
   return { archive: zipSync(entries, ZIP_OPTIONS), tileCount: Object.keys(entries).length };
 }
 
-const [naturalEarthDirectory] = process.argv.slice(2);
-if (!naturalEarthDirectory) {
-  console.error('Usage: npm run data:tiles -- NATURAL_EARTH_DIRECTORY');
-  process.exit(1);
-}
+const naturalEarthDirectory = parseNaturalEarthArgument('data:tiles');
 
 await writeTileSource(await extractTileSource(naturalEarthDirectory));
 const { archive, tileCount } = await buildArchive(await readTileSource());

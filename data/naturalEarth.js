@@ -1,5 +1,17 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { read as readShapefile } from 'shapefile';
+
+const LAYER_DIRECTORIES = ['cultural', 'physical'];
+
+/** Returns the directory given on the command line, or exits with the usage of `scriptName`. */
+export function parseNaturalEarthArgument(scriptName) {
+  const [directory = ''] = process.argv.slice(2);
+  if (LAYER_DIRECTORIES.every((name) => existsSync(path.join(directory, name)))) return directory;
+  console.error(`Usage: npm run ${scriptName} -- NATURAL_EARTH_DIRECTORY`);
+  console.error(`NATURAL_EARTH_DIRECTORY must contain ${LAYER_DIRECTORIES.join('/ and ')}/.`);
+  process.exit(1);
+}
 
 // Natural Earth pads dBASE text fields with NUL bytes, which the shapefile parser keeps.
 function cleanPropertyValue(value) {

@@ -1,7 +1,7 @@
-import path from 'node:path';
 import { z } from 'zod';
 
-const BUNDLED_DATASET_PATH = path.join(import.meta.dirname, '../data/museums.json');
+import { BUNDLED_DATASET_PATH } from '../data/dataset/datasetFile.js';
+
 const REQUIRED_PASS_VARIABLES = ['PASS_CERTIFICATE_PATH', 'PASS_KEY_PATH', 'PASS_WWDR_PATH'];
 
 const addressListSchema = z

@@ -7,6 +7,7 @@ import {
   parseNames,
   parsePrograms,
   parseRadiusMi,
+  parseReason,
 } from './cells/basicCells.js';
 import { parseClosures } from './cells/closuresCell.js';
 import { parsePhone, parseUrl } from './cells/contactCells.js';
@@ -68,6 +69,7 @@ export const COLUMN_PARSERS = {
   narm_discretionary: parseBoolean,
   requires_proof_of_residence: parseBoolean,
   permanently_closed: parseBoolean,
+  omitted_reason: parseReason,
   updated_at: parseDate,
   hours_updated_at: parseDate,
   hours_source_url: parseUrl,
@@ -87,7 +89,7 @@ export function getRequiredColumns(values, isCatalog) {
     'name',
     'city',
     ...(hasRegionCodes(getCountry(values)) ? ['region'] : []),
-    ...(values.permanently_closed ? [] : ['lat', 'lon', 'programs']),
+    ...(values.permanently_closed || values.omitted_reason ? [] : ['lat', 'lon', 'programs']),
     ...(values.hours || values.appointment_only ? ['hours_source_url', 'hours_updated_at'] : []),
     'updated_at',
   ];

@@ -46,6 +46,7 @@ for (const [column, invalidTexts] of Object.entries({
   programs: ['AAM', 'NARM**', ','],
   narm_radius_mi: ['-15', '24 km'],
   narm_discretionary: ['maybe'],
+  omitted_reason: ['No', 'yes'],
   phone: ['922-7827', '3.12923E+09', '312-922-ARTS'],
   website: ['javascript:alert(1)', 'ftp://example.org', 'info@example.org', 'a.org/ b.org', 'none'],
   updated_at: ['01/02/2026', '9/23/26', '2026-02-30', '46288'],

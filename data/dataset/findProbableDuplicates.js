@@ -1,6 +1,6 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { groupRecords } from '../gazetteer/collections.js';
-import { REGION_NAMES } from './cells/localityCells.js';
+import { groupRecords } from '../collections.js';
+import { getRegionName } from './cells/localityCells.js';
 import { getRegionKey, normalizeName } from './matchKeys.js';
 
 const NEARBY_RADIUS_KM = 25;
@@ -25,7 +25,7 @@ function createEntry(museum) {
     city: normalizeName(museum.city),
     words: listWords(museum.name),
     cityWords: listWords(museum.city),
-    regionWords: listWords(REGION_NAMES[museum.region] ?? museum.region),
+    regionWords: listWords(getRegionName(museum.region)),
   };
 }
 

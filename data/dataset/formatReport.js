@@ -1,5 +1,4 @@
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
-import { findProbableDuplicates } from './findProbableDuplicates.js';
 
 const COMPLETENESS_PREDICATES = {
   Address: ({ address }) => address !== '',
@@ -17,15 +16,20 @@ function formatMuseum({ id, name, city }) {
   return `${name}, ${city} [${id}]`;
 }
 
-export function formatReport({ dataset, warnings, unlistedRecords, outputPath }) {
+export function formatReport({
+  dataset,
+  warnings,
+  duplicatePairs,
+  omittedRecords,
+  unlistedRecords,
+  outputPath,
+}) {
   const { museums, dataVersion } = dataset;
   const formatCount = (label, predicate) => {
     const count = museums.filter(predicate).length;
     return `${label}: ${count} (${Math.floor((100 * count) / museums.length)}%)`;
   };
-  const duplicateLines = findProbableDuplicates(museums).map((pair) =>
-    pair.map(formatMuseum).join(' ~ '),
-  );
+  const duplicateLines = duplicatePairs.map((pair) => pair.map(formatMuseum).join(' ~ '));
   const programLines = PROGRAM_CODES.map((code) =>
     formatCount(code, ({ programs }) => programs.includes(code)),
   );
@@ -41,6 +45,10 @@ export function formatReport({ dataset, warnings, unlistedRecords, outputPath })
     ...formatSection(
       'Probable duplicates (kept apart; other_names in the catalog merges them)',
       duplicateLines,
+    ),
+    ...formatSection(
+      'Omitted catalog museums (clear omitted_reason to list one)',
+      omittedRecords.map((record) => `${formatMuseum(record)}: ${record.omittedReason}`),
     ),
     ...formatSection('Programs', programLines),
     ...formatSection('Completeness', completenessLines),

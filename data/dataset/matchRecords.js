@@ -1,6 +1,5 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { groupRecords } from '../gazetteer/collections.js';
-import { compareText } from './compareText.js';
+import { compareText, groupRecords } from '../collections.js';
 import { InputError } from './errors.js';
 import {
   generateId,

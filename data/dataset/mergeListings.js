@@ -1,6 +1,5 @@
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
-import { groupRecords } from '../gazetteer/collections.js';
-import { compareText } from './compareText.js';
+import { compareText, groupRecords } from '../collections.js';
 
 const RESTRICTION_TERMS = ['radiusMi', 'isDiscretionary', 'requiresProofOfResidence'];
 

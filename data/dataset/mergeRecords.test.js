@@ -182,6 +182,12 @@ describe('participation', () => {
     assert.deepEqual(getIds([closedRow], [NEWER]), []);
   });
 
+  test('a catalog museum with an omitted_reason stays out of a newer roster', () => {
+    const omittedRow = { omitted_reason: 'Closed for renovation.', lat: '', lon: '', programs: '' };
+
+    assert.deepEqual(getIds([omittedRow], [NEWER]), []);
+  });
+
   test('only a newer roster closes a catalog museum', () => {
     assert.deepEqual(getIds([{}], [{ ...NEWER, permanently_closed: 'yes' }]), []);
     assert.deepEqual(getIds([{}], [{ ...OLDER, permanently_closed: 'yes' }]), ['lakeside-il']);
@@ -189,12 +195,38 @@ describe('participation', () => {
 });
 
 describe('details', () => {
-  test('catalog details win and a roster fills in blank ones', () => {
-    const rosterRow = { ...NEWER, address: '2 OAK ST', lat: '41.87', phone: '3129227827' };
+  test('catalog details win over a newer roster', () => {
+    const rosterRow = { ...NEWER, address: '2 OAK ST', lat: '41.87' };
 
-    const { address, lat, phone } = getMuseum([{ address: '1 Lake St' }], [rosterRow]);
+    const { address, lat } = getMuseum([{ address: '1 Lake St' }], [rosterRow]);
 
-    assert.deepEqual([address, lat, phone], ['1 Lake St', 41.8663, '(312) 922-7827']);
+    assert.deepEqual([address, lat], ['1 Lake St', 41.8663]);
+  });
+
+  test('a blank catalog phone stays blank', () => {
+    assert.equal(getMuseum([{}], [{ ...NEWER, phone: '3129227827' }]).phone, undefined);
+  });
+
+  test('an older roster fills in a blank phone of a newer roster', () => {
+    assert.equal(getMuseum([], [NEWER], [{ phone: '3129227827' }]).phone, '(312) 922-7827');
+  });
+
+  test('a roster supplies the hours that the catalog lacks', () => {
+    const source = { hours_source_url: 'example.org', hours_updated_at: '2026-01-17' };
+
+    assert.deepEqual(getMuseum([{}], [{ ...source, hours: 'Tue 10am-5pm' }]).hours, [
+      { weekday: 2, open: '10:00', close: '17:00' },
+    ]);
+  });
+
+  test('the closures of the catalog and a roster are combined', () => {
+    const catalog = [{ closures: '2027-03-02 (Gala)' }];
+    const roster = [{ closures: '2027-03-01 to 2027-03-02' }];
+
+    assert.deepEqual(getMuseum(catalog, roster).closures, [
+      { date: '2027-03-01' },
+      { date: '2027-03-02', note: 'Gala' },
+    ]);
   });
 
   test('building coordinates win over a newer city centroid', () => {
@@ -207,6 +239,43 @@ describe('details', () => {
     const yumaRow = { city: 'Yuma', region: 'AZ', lat: '32.7253', lon: '-114.6244' };
 
     assert.equal(getMuseum([yumaRow]).timeZone, 'America/Phoenix');
+  });
+});
+
+describe('probable duplicates', () => {
+  const DUPLICATE = { name: 'Lakeside Museum at Loyola', programs: 'NARM ROAM' };
+
+  function listUnconfirmedListings(catalogRows, rosterRows) {
+    return mergeRows(catalogRows, rosterRows).museums.flatMap(({ name, benefits }) =>
+      benefits.filter(({ isUnconfirmed }) => isUnconfirmed).map(({ program }) => [name, program]),
+    );
+  }
+
+  for (const restriction of [{ narm_radius_mi: 15 }, { narm_discretionary: 'yes' }]) {
+    test(`marks a roster listing that lacks its duplicate's ${Object.keys(restriction)}`, () => {
+      assert.deepEqual(listUnconfirmedListings([restriction], [DUPLICATE]), [
+        ['Lakeside Museum at Loyola', 'NARM'],
+      ]);
+    });
+  }
+
+  test('does not mark a roster listing with the same radius', () => {
+    const restriction = { narm_radius_mi: 15 };
+
+    assert.deepEqual(
+      listUnconfirmedListings([restriction], [{ ...DUPLICATE, ...restriction }]),
+      [],
+    );
+  });
+
+  test('does not mark a catalog listing', () => {
+    assert.deepEqual(listUnconfirmedListings([{}], [{ ...DUPLICATE, narm_radius_mi: 15 }]), []);
+  });
+
+  test('names the duplicate and the program in a warning', () => {
+    const { warnings } = mergeRows([{ narm_radius_mi: 15 }], [DUPLICATE]);
+
+    assert.match(warnings[0], /lacks the NARM exclusion of its probable duplicate lakeside-il/);
   });
 });
 

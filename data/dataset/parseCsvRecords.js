@@ -41,6 +41,10 @@ function parseCells(cellTexts, isCatalog) {
   return { values, faults: [...faults, ...blankFaults, ...findColumnConflicts(values)] };
 }
 
+function getRadiusColumn(program) {
+  return `${program.toLowerCase()}_radius_mi`;
+}
+
 // A term is undefined when the file lacks its column, so that merging keeps the known value.
 function createListing(program, values, columns) {
   const getTerm = (column, blankValue) =>
@@ -49,7 +53,7 @@ function createListing(program, values, columns) {
       : undefined;
   return {
     program,
-    radiusMi: getTerm(`${program.toLowerCase()}_radius_mi`, 0),
+    radiusMi: getTerm(getRadiusColumn(program), 0),
     isDiscretionary: getTerm('narm_discretionary', false),
     requiresProofOfResidence: getTerm('requires_proof_of_residence', false),
     isUnconfirmed: values.unconfirmed_programs?.includes(program) ?? false,
@@ -60,6 +64,7 @@ function createRecord({ values, columns, location, isCatalog }) {
   return {
     location,
     isPermanentlyClosed: values.permanently_closed ?? false,
+    omittedReason: values.omitted_reason,
     listings: (values.programs ?? []).map((program) => createListing(program, values, columns)),
     id: values.id,
     name: values.name,
@@ -112,10 +117,21 @@ function parseRow({ lineNumber, cells }, { columns, filePath, headerLocation, is
   };
 }
 
+// Unknown columns are ignored, so a misspelled header would otherwise drop exclusions silently.
+function findMissingRadiusColumns(records, columns) {
+  const programs = new Set(
+    records.flatMap(({ listings }) => listings.map(({ program }) => program)),
+  );
+  return [...programs]
+    .filter((program) => appliesToProgram(getRadiusColumn(program), program))
+    .map(getRadiusColumn)
+    .filter((column) => !columns.includes(column));
+}
+
 /**
  * Converts a catalog or roster CSV to `{ records, warnings }`, or throws an InputError that lists
  * every fault. A record has a museum's descriptive fields, plus `listings` (one per program),
- * `isPermanentlyClosed` and `location` (its file and line).
+ * `isPermanentlyClosed`, `omittedReason` and `location` (its file and line).
  */
 export function parseCsvRecords(text, { filePath, isCatalog }) {
   const { columns, headerLineNumber, rows } = parseCsvTable(text, filePath);
@@ -131,8 +147,11 @@ export function parseCsvRecords(text, { filePath, isCatalog }) {
   );
   const problems = new Set(results.flatMap((result) => result.problems));
   if (problems.size > 0) throw new InputError([...problems]);
-  return {
-    records: results.map(({ record }) => record),
-    warnings: results.flatMap(({ warnings }) => warnings),
-  };
+  const records = results.map(({ record }) => record);
+  const headerWarnings = findMissingRadiusColumns(records, columns).map(
+    (column) =>
+      `${headerLocation}: the header lacks the column ${column}, so a museum that only this ` +
+      'file lists has no exclusion radius.',
+  );
+  return { records, warnings: [...results.flatMap(({ warnings }) => warnings), ...headerWarnings] };
 }

@@ -92,6 +92,15 @@ test('omits an invalid phone from a roster with a warning', () => {
   assert.match(warnings[0], /^roster.csv, line 2, column phone, value "922-7827".*Value omitted/);
 });
 
+test('warns about a misspelled radius column of a listed program', () => {
+  const { warnings } = parseRoster(createCsv([createRow({ programs: 'NARM ASTC', radius: 15 })]));
+
+  assert.deepEqual(warnings, [
+    'roster.csv, line 1: the header lacks the column narm_radius_mi, so a museum that only this ' +
+      'file lists has no exclusion radius.',
+  ]);
+});
+
 test('rejects an invalid phone in the catalog', () => {
   const text = createCsv([createRow({ id: 'lakeside-il', phone: '922-7827' })]);
 

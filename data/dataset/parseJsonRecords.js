@@ -1,29 +1,43 @@
-import zipcodes from 'zipcodes';
-
 import { museumInputSchema } from '../../museums/rules/datasetSchema.js';
-import { findNearestRecord } from '../gazetteer/collections.js';
+import { findNearestRecord, groupRecords } from '../collections.js';
+import { getSearchKey } from '../gazetteer/searchKey.js';
+import { readRegionTable, readTownTable } from '../gazetteer/tables.js';
 import { getRegionCountry, parseCountry, parseRegion } from './cells/localityCells.js';
 import { CellError, InputError } from './errors.js';
 
-const MAX_POSTAL_AREA_DISTANCE_KM = 50;
+const MAX_TOWN_DISTANCE_KM = 50;
+
+let townsByKey;
+
+function indexTowns() {
+  const countryByRegion = new Map(readRegionTable().map(({ code, country }) => [code, country]));
+  const towns = readTownTable().map((town) => ({
+    ...town,
+    country: countryByRegion.get(town.regionCode),
+  }));
+  return groupRecords(towns, ({ name }) => getSearchKey(name));
+}
 
 // Requiring the city's name keeps a border town out of the neighboring region.
-function findRegion({ city, lat, lon }) {
-  const postalAreas = Object.values(zipcodes.codes)
-    .filter((area) => area.city.toLowerCase().includes(city.toLowerCase()))
-    .map(({ state, latitude, longitude }) => ({ state, lat: latitude, lon: longitude }));
-  const { record, distanceKm } = findNearestRecord({ lat, lon }, postalAreas);
-  return distanceKm <= MAX_POSTAL_AREA_DISTANCE_KM ? record.state : '';
+function findTown({ city, lat, lon }, country) {
+  townsByKey ??= indexTowns();
+  const homonyms = (townsByKey.get(getSearchKey(city)) ?? []).filter(
+    (town) => !country || town.country === country,
+  );
+  const { record, distanceKm } = findNearestRecord({ lat, lon }, homonyms);
+  return distanceKm <= MAX_TOWN_DISTANCE_KM ? record : undefined;
 }
 
 function getLocality(fields) {
   const country = fields.country && parseCountry(fields.country);
-  const regionText = fields.region || findRegion(fields);
-  if (!regionText && !country) {
-    throw new CellError(`No "${fields.city}" is known near lat and lon. Add region and country.`);
+  if (fields.region) {
+    const region = parseRegion(fields.region, country);
+    return { region, country: country || getRegionCountry(region) };
   }
-  const region = regionText && parseRegion(regionText, country);
-  return { region, country: country || getRegionCountry(region) };
+  const town = findTown(fields, country);
+  if (town) return { region: town.regionCode, country: town.country };
+  if (country) return { region: '', country };
+  throw new CellError(`No "${fields.city}" is known near lat and lon. Add region and country.`);
 }
 
 function createRecord({ programs, requiresProofOfResidence, ...fields }, location) {

@@ -73,3 +73,9 @@ test('requires region and country when the city is unknown', () => {
 test('reports the file of invalid JSON', () => {
   assert.throws(() => parseJsonRecords('[{', { filePath: 'roster.json' }), /roster.json: /);
 });
+
+test('infers the region of a border town within the given country', () => {
+  const locality = { city: 'Niagara Falls', country: 'US', lat: 43.1, lon: -79.07 };
+
+  assert.equal(buildMuseum({ ...MINIMAL_RECORD, ...locality }).region, 'NY');
+});

@@ -2,8 +2,8 @@
 import zipcodes from 'zipcodes';
 
 import { getDistanceKm, hasCoordinates } from '../../common/rules/geometry.js';
-import { joinTokens, getSearchKey, tokenizeText } from '../../server/geocode/searchKey.js';
-import { findNearestRecord, groupRecords } from './collections.js';
+import { joinTokens, getSearchKey, tokenizeText } from './searchKey.js';
+import { findNearestRecord, groupRecords } from '../collections.js';
 
 const PREFIX_PATTERN_BY_REGION_CODE = {
   NL: /^A/,

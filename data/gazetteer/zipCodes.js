@@ -1,7 +1,7 @@
 import zipcodes from 'zipcodes';
 
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { findNearestRecord, groupRecords } from './collections.js';
+import { findNearestRecord, groupRecords } from '../collections.js';
 import { getRegionCode } from './regions.js';
 import { DEFAULT_POPULATION, getTownKey } from './towns.js';
 

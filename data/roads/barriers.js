@@ -1,6 +1,7 @@
+import { getCoordinateLists } from '../geoJson.js';
 import { getCrossingFractions } from './junctions.js';
 import { createSpatialIndex, getBounds, getSegments } from './polyline.js';
-import { convertToPoints, getCoordinateLists } from './roadLines.js';
+import { convertToPoints } from './roadLines.js';
 
 /** Returns a function that tests whether a segment crosses a line or an outline of `features`. */
 export function createBarrierPredicate(features) {

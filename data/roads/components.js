@@ -1,6 +1,6 @@
 import { addConnections, createRoadFinder, getOpenEndpoints } from './connections.js';
 import { createGraph, getComponentIds } from './graph.js';
-import { findNearest, getLengthM } from './polyline.js';
+import { findNearestCandidate, getLengthM } from './polyline.js';
 
 const MIN_COMPONENT_LENGTH_M = 25_000;
 const MAX_COMPONENT_GAP_M = 5000;
@@ -16,7 +16,7 @@ export function connectComponents(lines) {
       const targets = findNearbyRoads(point, MAX_COMPONENT_GAP_M).filter(
         ({ lineIndex }) => getComponentId(graph.edges[lineIndex]) !== getComponentId(edge),
       );
-      return { origin: point, target: findNearest(targets), roadClass: 'connector' };
+      return { origin: point, target: findNearestCandidate(targets), roadClass: 'connector' };
     }),
   );
   return addConnections(lines, connections);

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { addConnections, createRoadFinder } from './connections.js';
-import { findNearest, getEndpoints } from './polyline.js';
+import { findNearestCandidate, getEndpoints } from './polyline.js';
 import { convertToPoints } from './roadLines.js';
 
 const FERRIES_URL = new URL('./ferries.csv', import.meta.url);
@@ -25,7 +25,7 @@ export function addFerries(lines, ferryLines) {
     .flatMap((line) => getEndpoints(line.points))
     .map((origin) => ({
       origin,
-      target: findNearest(findNearbyRoads(origin, MAX_TERMINAL_GAP_M)),
+      target: findNearestCandidate(findNearbyRoads(origin, MAX_TERMINAL_GAP_M)),
       roadClass: 'local',
     }));
   return addConnections([...lines, ...ferryLines], connections);

@@ -1,6 +1,6 @@
 import { addConnections, createRoadFinder, getOpenEndpoints } from './connections.js';
 import { createGraph } from './graph.js';
-import { findNearest, getDistanceM, getEndpoints } from './polyline.js';
+import { findNearestCandidate, getDistanceM, getEndpoints } from './polyline.js';
 
 // Roads in the source miss each other by up to this much, mostly at state and national borders.
 const MAX_MISALIGNMENT_M = 550;
@@ -48,7 +48,7 @@ export function closeGaps(lines, crossesBarrier) {
       const targets = findOtherRoads(edge, endpoint.point, getMaxGapM(edge)).filter(
         (target) => isAhead(edge, endpoint, target) && !isBlocked(edge, endpoint.point, target),
       );
-      return createConnection(edge, endpoint.point, findNearest(targets));
+      return createConnection(edge, endpoint.point, findNearestCandidate(targets));
     });
   }
 
@@ -64,7 +64,7 @@ export function closeGaps(lines, crossesBarrier) {
         )
         .filter(({ nodeId }) => nodeId !== edge.fromNodeId && nodeId !== edge.toNodeId)
         .filter(({ distanceM }) => distanceM <= radiusM);
-      return createConnection(edge, point, findNearest(targets));
+      return createConnection(edge, point, findNearestCandidate(targets));
     });
   }
 

@@ -1,5 +1,5 @@
 import { getCostsFromNode } from './graph.js';
-import { findNearest, getDistanceM } from './polyline.js';
+import { findNearestCandidate, getDistanceM } from './polyline.js';
 
 // A landmark guides a search best when it lies behind an endpoint, so these surround the dense
 // part of the network.
@@ -27,7 +27,7 @@ function findNearestNodeId({ edges }, point) {
     nodeId: fromNodeId,
     distanceM: getDistanceM(point, points[0]),
   }));
-  return findNearest(nodes).nodeId;
+  return findNearestCandidate(nodes).nodeId;
 }
 
 /** Precomputes the A* landmark (ALT) heuristic: each landmark's costs to every node, in sequence. */

@@ -1,5 +1,6 @@
 import Flatbush from 'flatbush';
 import { getDistanceKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../common/rules/geometry.js';
+import { findMinimumRecord } from '../collections.js';
 
 // Coordinates lie on a grid of about 11 m, so that junctions can be matched by equality.
 export const GRID_UNITS_PER_DEGREE = 10_000;
@@ -52,11 +53,8 @@ function getProjectedFraction(point, { from, to }) {
   return Math.min(1, Math.max(0, dotProduct / (deltaX * deltaX + deltaY * deltaY)));
 }
 
-export function findNearest(projections) {
-  return projections.reduce(
-    (nearest, projection) => (projection.distanceM < nearest.distanceM ? projection : nearest),
-    projections[0],
-  );
+export function findNearestCandidate(candidates) {
+  return findMinimumRecord(candidates, ({ distanceM }) => distanceM);
 }
 
 /**
@@ -64,7 +62,7 @@ export function findNearest(projections) {
  * fractional vertex index: 2.5 is halfway between `points[2]` and `points[3]`.
  */
 export function projectOntoPolyline(origin, points) {
-  return findNearest(
+  return findNearestCandidate(
     getSegments(points).map((segment, segmentIndex) => {
       const fraction = getProjectedFraction(origin, segment);
       const point = interpolatePoint(segment, fraction);

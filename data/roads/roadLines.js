@@ -1,4 +1,4 @@
-import simplify from 'simplify-js';
+import { getCoordinateLists, simplifyCoordinates } from '../geoJson.js';
 import { removeRepeatedPoints, roundPoint } from './polyline.js';
 
 // About 30 m, which is below the positional error of the source.
@@ -39,12 +39,6 @@ function getRoadClass(properties) {
   return roadClass === 'primary' && properties.divided === 'Divided' ? 'divided' : roadClass;
 }
 
-/** Returns the lines or rings of a GeoJSON line or polygon geometry. */
-export function getCoordinateLists({ type, coordinates }) {
-  if (type === 'LineString') return [coordinates];
-  return type === 'MultiPolygon' ? coordinates.flat() : coordinates;
-}
-
 export function convertToPoints(coordinates) {
   return removeRepeatedPoints(coordinates.map(([lon, lat]) => roundPoint({ lat, lon })));
 }
@@ -73,9 +67,8 @@ export function createRoadLines(features) {
 }
 
 function simplifyPoints(points) {
-  const planarPoints = points.map(({ lat, lon }) => ({ x: lon, y: lat }));
-  const simplifiedPoints = simplify(planarPoints, SIMPLIFICATION_TOLERANCE_DEGREES, true);
-  return convertToPoints(simplifiedPoints.map(({ x, y }) => [x, y]));
+  const coordinates = points.map(({ lat, lon }) => [lon, lat]);
+  return convertToPoints(simplifyCoordinates(coordinates, SIMPLIFICATION_TOLERANCE_DEGREES));
 }
 
 export function simplifyLines(lines) {

@@ -5,8 +5,12 @@ import {
   readRegionTable,
   readTownTable,
 } from '../../data/gazetteer/tables.js';
-import { COUNTRY_NAMES, REGION_ALIASES, TOWN_ALIASES } from './aliases.js';
-import { getQualifierKey, getSearchKey, removeOptionalPrefix } from './searchKey.js';
+import { COUNTRY_NAMES, REGION_ALIASES, TOWN_ALIASES } from '../../data/gazetteer/aliases.js';
+import {
+  getQualifierKey,
+  getSearchKey,
+  removeOptionalPrefix,
+} from '../../data/gazetteer/searchKey.js';
 
 export const MAJOR_TOWN_POPULATION = 50_000;
 // Ranks a region below a large namesake (New York, NY) and above a small one (Indiana, PA).

@@ -1,6 +1,6 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { findExactNames, findQualifiedTowns, searchNames } from './nameSearch.js';
-import { getQualifierKey, getSearchKey, tokenizeText } from './searchKey.js';
+import { getQualifierKey, getSearchKey, tokenizeText } from '../../data/gazetteer/searchKey.js';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_POSTAL_CODE_TOWN_DISTANCE_KM = 50;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { TOWN_ALIASES } from './aliases.js';
+import { TOWN_ALIASES } from '../../data/gazetteer/aliases.js';
 import { loadGazetteer } from './gazetteer.js';
 import { geocodeQuery } from './geocodeQuery.js';
 

@@ -1,5 +1,5 @@
 import { MAJOR_TOWN_POPULATION } from './gazetteer.js';
-import { joinTokens } from './searchKey.js';
+import { joinTokens } from '../../data/gazetteer/searchKey.js';
 
 // A match scores its population times one of these weights.
 const QUALIFIED_EXACT_WEIGHT = 1e7;

@@ -1,14 +1,11 @@
 import { z } from 'zod';
+import { pointSchema } from '../../common/rules/pointSchema.js';
 import { readGraphFile, ROAD_GRAPH_URL } from '../../data/roads/graphFile.js';
 import { parseInput } from '../parseInput.js';
 import { createGraphRouter } from './graphRouter.js';
 import { assertWithinDistanceLimit } from './routeErrors.js';
 import { createValhallaRouter } from './valhallaRouter.js';
 
-const pointSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-});
 const requestSchema = z.object({ start: pointSchema, end: pointSchema });
 
 /** Registers `POST /route`. With `valhallaUrl`, the bundled road graph is not loaded. */

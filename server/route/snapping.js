@@ -1,6 +1,6 @@
 import {
   createSpatialIndex,
-  findNearest,
+  findNearestCandidate,
   getDistanceM,
   getLengthM,
   getRadiusBounds,
@@ -14,7 +14,7 @@ const MIN_TOLERANCE_M = 200;
 const MAX_TOLERANCE_M = 1500;
 
 function snapToFerryTerminal(columns, origin, edgeId) {
-  return findNearest(
+  return findNearestCandidate(
     getNodeLocations(columns, edgeId).map((terminal) => ({
       ...terminal,
       distanceM: getDistanceM(origin, terminal.point),
@@ -55,7 +55,7 @@ export function createSnapFinder(columns) {
       const snaps = spatialIndex
         .search(...getRadiusBounds(origin, getCandidateRadiusM(radiusM, minToleranceM)))
         .map((edgeId) => snapToEdge(columns, origin, edgeId));
-      const nearest = findNearest(snaps);
+      const nearest = findNearestCandidate(snaps);
       if (!nearest || nearest.distanceM > radiusM) continue;
       const maxDistanceM = getCandidateRadiusM(nearest.distanceM, minToleranceM);
       return snaps.filter(

@@ -37,6 +37,12 @@ export function parseBoolean(text) {
   throw new CellError('Use yes, no or a blank cell.');
 }
 
+// Any text omits the museum, so "no" would do the opposite of what its author intends.
+export function parseReason(text) {
+  if (![...TRUE_VALUES, ...FALSE_VALUES].includes(text.toLowerCase())) return text;
+  throw new CellError('Write the reason as a sentence, or clear the cell to list the museum.');
+}
+
 export function parseChoice(text, choices) {
   if (choices.includes(text.toLowerCase())) return text.toLowerCase();
   throw new CellError(`Use one of ${choices.join(', ')}.`);

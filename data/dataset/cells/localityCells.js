@@ -1,37 +1,38 @@
 import { getCountries } from 'libphonenumber-js';
-import zipcodes from 'zipcodes';
 
 import { normalizeText } from '../../../common/rules/text.js';
+import { COUNTRY_NAMES, REGION_ALIASES } from '../../gazetteer/aliases.js';
+import { readRegionTable } from '../../gazetteer/tables.js';
 import { CellError } from '../errors.js';
 
-const CANADIAN_REGIONS = 'AB BC MB NB NL NS NT NU ON PE QC SK YT'.split(' ');
-export const REGION_NAMES = {
-  ...zipcodes.states.abbr,
-  // Missing from zipcodes, or spelled differently there.
-  AS: 'American Samoa',
-  GU: 'Guam',
-  MP: 'Northern Mariana Islands',
-  NT: 'Northwest Territories',
-  PR: 'Puerto Rico',
-  VI: 'Virgin Islands',
-  YT: 'Yukon',
-};
+// Territories without towns in the gazetteer.
+const ADDITIONAL_REGIONS = [
+  { country: 'US', code: 'AS', name: 'American Samoa' },
+  { country: 'US', code: 'MP', name: 'Northern Mariana Islands' },
+];
+
+const regions = [...readRegionTable(), ...ADDITIONAL_REGIONS].filter(({ country }) =>
+  hasRegionCodes(country),
+);
+const regionsByCode = new Map(regions.map((region) => [region.code, region]));
 
 const getLookupKey = (text) => normalizeText(text).replaceAll(' ', '');
 
-function createCodeIndex(codeNamePairs) {
+/** Maps each of `codes`, and each name that `listNames` returns for it, to that code. */
+function createCodeIndex(codes, listNames) {
   return new Map(
-    codeNamePairs.flatMap(([code, name]) => [code, name].map((text) => [getLookupKey(text), code])),
+    codes.flatMap((code) => [code, ...listNames(code)].map((text) => [getLookupKey(text), code])),
   );
 }
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-const regionCodes = createCodeIndex(Object.entries(REGION_NAMES));
-const countryCodes = createCodeIndex([
-  ...getCountries().map((code) => [code, countryNames.of(code)]),
-  ['US', 'USA'],
-  ['US', 'United States of America'],
-  ['CA', 'CAN'],
+const regionCodes = createCodeIndex([...regionsByCode.keys()], (code) => [
+  getRegionName(code),
+  ...(REGION_ALIASES[code] ?? []),
+]);
+const countryCodes = createCodeIndex(getCountries(), (code) => [
+  countryNames.of(code),
+  ...(COUNTRY_NAMES[code] ?? []),
 ]);
 
 export function hasRegionCodes(country) {
@@ -39,7 +40,11 @@ export function hasRegionCodes(country) {
 }
 
 export function getRegionCountry(region) {
-  return CANADIAN_REGIONS.includes(region) ? 'CA' : 'US';
+  return regionsByCode.get(region)?.country ?? 'US';
+}
+
+export function getRegionName(region) {
+  return regionsByCode.get(region)?.name ?? region;
 }
 
 export function parseCountry(text) {

@@ -1,6 +1,6 @@
 export const COUNTRY_NAMES = {
   US: ['US', 'USA', 'United States', 'United States of America'],
-  CA: ['CA', 'Canada'],
+  CA: ['CA', 'CAN', 'Canada'],
   MX: ['MX', 'Mexico'],
 };
 
