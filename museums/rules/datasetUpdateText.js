@@ -8,6 +8,7 @@ const REJECTION_REASONS = {
   older: 'The download is older than the data you have.',
   empty: 'The download had no museums in it.',
   corrupt: 'The download was damaged or incomplete.',
+  stalled: 'The update took too long.',
   tooLarge: `The download is over the ${MAX_DATASET_MB} MB limit.`,
   unknownSchema: 'The latest data needs a newer version of Rotunda.',
   writeFailed: "The download couldn't be saved. This phone may be out of space.",

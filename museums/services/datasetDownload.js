@@ -10,25 +10,44 @@ function yieldToEventLoop() {
 }
 
 /**
- * Resolves to a result of `parseDatasetDownload`, to `{ status: 'tooLarge' }` or to
+ * Resolves to a result of `parseDatasetDownload`, to a `status` of `tooLarge` or `stalled`, or to
  * `{ status: 'requestFailed', error }`.
  */
 export async function downloadDataset(currentDataset) {
   const abortController = new AbortController();
+  // React Native's AbortSignal has no `reason`.
+  let abortStatus;
+  let idleTimeoutId;
+
+  function abortDownload(status) {
+    abortStatus = status;
+    abortController.abort();
+  }
+
+  function restartIdleTimeout() {
+    clearTimeout(idleTimeoutId);
+    idleTimeoutId = setTimeout(() => abortDownload('stalled'), apiClient.defaults.timeout);
+  }
+
+  restartIdleTimeout();
   try {
     const { data: text } = await apiClient.get('/museums', {
       headers: REQUEST_HEADERS,
       responseType: 'text',
+      // On Android `timeout` limits the whole transfer, which a slow connection would never finish.
+      timeout: 0,
       signal: abortController.signal,
       onDownloadProgress({ loaded, total = 0 }) {
-        if (Math.max(loaded, total) > MAX_DATASET_BYTES) abortController.abort();
+        if (Math.max(loaded, total) > MAX_DATASET_BYTES) abortDownload('tooLarge');
+        else restartIdleTimeout();
       },
     });
     // Progress events are throttled, so a fast download can end before one exceeds the limit.
     if (text.length > MAX_DATASET_BYTES) return { status: 'tooLarge' };
     return await parseDatasetDownload(text, currentDataset, yieldToEventLoop);
   } catch (error) {
-    if (abortController.signal.aborted) return { status: 'tooLarge' };
-    return { status: 'requestFailed', error };
+    return abortStatus ? { status: abortStatus } : { status: 'requestFailed', error };
+  } finally {
+    clearTimeout(idleTimeoutId);
   }
 }

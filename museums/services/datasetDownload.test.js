@@ -23,6 +23,7 @@ function downloadBody(body) {
 }
 
 beforeEach(() => backend.reset());
+afterEach(() => jest.useRealTimers());
 
 test('returns every museum of a dataset that spans several validation batches', async () => {
   const { dataset } = await downloadBody(createBody({ museums: createMuseums(250) }));
@@ -90,6 +91,30 @@ test.each([
 
   expect(await downloadDataset(CURRENT_DATASET)).toEqual({ status: 'tooLarge' });
   expect(abortSignal.aborted).toBe(true);
+});
+
+test.each([
+  [9_000, 'newer'],
+  [11_000, 'stalled'],
+])('three chunks that arrive %i ms apart give status %s', async (intervalMs, expectedStatus) => {
+  jest.useFakeTimers();
+  backend.onGet('/museums').reply(({ onDownloadProgress }) => {
+    for (const loaded of [100, 200, 300]) {
+      jest.advanceTimersByTime(intervalMs);
+      onDownloadProgress({ loaded });
+    }
+    return [200, createBody()];
+  });
+
+  const { status } = await downloadDataset(CURRENT_DATASET);
+
+  expect(status).toBe(expectedStatus);
+});
+
+test('sets no limit on the duration of the whole transfer', async () => {
+  await downloadBody(createBody());
+
+  expect(backend.history.get[0].timeout).toBe(0);
 });
 
 test("never sends the server's ETag back", async () => {
