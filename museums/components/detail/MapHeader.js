@@ -9,9 +9,8 @@ import { getRegionAround } from '../../../map/rules/region.js';
 export const TITLE_OFFSET = 150;
 
 const TITLE_OVERLAP = 26;
-const FADE_HEIGHT = 76;
-// The provider's logo and legal link sit on the bottom padding, where the fade is still faint.
-const MAP_BOTTOM_PADDING = 52;
+// Also the map's bottom padding, which keeps the provider's logo and legal link above the fade.
+const FADE_HEIGHT = 54;
 const REGION_RADII_KM = { building: 2, city: 8 };
 
 function BottomFade() {
@@ -21,8 +20,8 @@ function BottomFade() {
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-          <Stop offset="0.3" stopColor={colors.background} stopOpacity={0.2} />
-          <Stop offset="0.7" stopColor={colors.background} stopOpacity={0.85} />
+          <Stop offset="0.25" stopColor={colors.background} stopOpacity={0.25} />
+          <Stop offset="0.6" stopColor={colors.background} stopOpacity={0.85} />
           <Stop offset="0.95" stopColor={colors.background} stopOpacity={1} />
         </LinearGradient>
       </Defs>
@@ -44,7 +43,7 @@ export function MapHeader({ museum, coverageStatus, topInset }) {
         accessibilityLabel={`Map showing ${name}`}
         region={getRegionAround(museum, REGION_RADII_KM[museum.locationPrecision])}
         markers={markers}
-        padding={{ top: topInset + spacing.gutter, bottom: MAP_BOTTOM_PADDING }}
+        padding={{ top: topInset + spacing.gutter, bottom: FADE_HEIGHT }}
         style={{ height: topInset + TITLE_OFFSET + TITLE_OVERLAP }}
       />
       <BottomFade />

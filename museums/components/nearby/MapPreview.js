@@ -7,8 +7,9 @@ import { MapView } from '../../../map/components/MapView.js';
 import { useDevicePosition } from '../../../map/hooks/useLocation.js';
 
 const WINDOW_HEIGHT_RATIO = 0.17;
-// Keeps the nearest museums clear of the caption.
-const MAP_PADDING = { top: 6, bottom: 6, left: 12, right: 84 };
+const MAX_CAPTION_FONT_SCALE = 1.3;
+// Keeps the nearest museums and the provider's logo and legal link clear of the widest caption.
+const MAP_PADDING = { top: 6, bottom: 6, left: 12, right: 100 };
 
 export function MapPreview({ region, markers, onPress }) {
   const { height } = useWindowDimensions();
@@ -27,7 +28,7 @@ export function MapPreview({ region, markers, onPress }) {
       </View>
       <View style={styles.caption}>
         <Icon name="map-outline" size={15} />
-        <Text variant="label" color={colors.text}>
+        <Text variant="label" color={colors.text} maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
           Map
         </Text>
       </View>
