@@ -1,13 +1,17 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { createMembership, MILWAUKEE, moveNorth, NOW } from '../support/fixtures.js';
-import { captureScreen, openApp, setOffline, test } from '../support/preview.js';
+import {
+  captureScreen,
+  clickButton,
+  enlargeText,
+  getButton,
+  openApp,
+  setOffline,
+  test,
+} from '../support/preview.js';
 import { createVisit, createVisitLog } from '../support/visitFixtures.js';
 
 const SAMPLE_STATES = createSampleStates(NOW);
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function scrollDetail(page, offset) {
   return page.getByTestId('museum-detail').evaluate((element, scrollTop) => {
@@ -25,18 +29,18 @@ test('covered museum and its report', async ({ page }) => {
   await scrollDetail(page, 640);
   await captureScreen(page, 'detail-benefits');
 
-  await pressButton(page, 'Report a problem');
+  await clickButton(page, 'Report a problem');
   await captureScreen(page, 'report-empty');
   await page.getByRole('radio', { name: 'Hours' }).click();
   await page.getByLabel('Details').fill('Closed today.'.repeat(77));
   await captureScreen(page, 'report-too-long');
   await page.getByLabel('Details').fill('It now opens on Tuesdays too.');
-  await pressButton(page, 'Review and send');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Review and send');
+  await getButton(page, 'Send again').scrollIntoViewIfNeeded();
   await captureScreen(page, 'report-submitted');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
 
-  await pressButton(page, 'Check in');
+  await clickButton(page, 'Check in');
   await page.getByText('Checked in at').waitFor();
   await scrollDetail(page, 3000);
   await captureScreen(page, 'detail-checked-in');
@@ -52,7 +56,7 @@ test('conditional museum without hours', async ({ page }) => {
   await scrollDetail(page, 700);
   await captureScreen(page, 'detail-radius-rules');
   await scrollDetail(page, 0);
-  await pressButton(page, 'Check in');
+  await clickButton(page, 'Check in');
   await captureScreen(page, 'detail-location-denied');
 });
 
@@ -63,7 +67,7 @@ test('expired card and a long name', async ({ page }) => {
     path: '/museum/louisiana-sports-hall-of-fame-la',
   });
   await captureScreen(page, 'detail-expired-long-name');
-  await pressButton(page, 'Check in');
+  await clickButton(page, 'Check in');
   await captureScreen(page, 'detail-check-in-refused');
 });
 
@@ -80,6 +84,16 @@ test('no membership, in another time zone', async ({ page }) => {
   await captureScreen(page, 'detail-unknown-coverage');
   await scrollDetail(page, 380);
   await captureScreen(page, 'detail-holiday-hours');
+});
+
+test('approximate pin and large text', async ({ page }) => {
+  await openApp(page, { states: SAMPLE_STATES, path: '/museum/amoca-ca' });
+  await captureScreen(page, 'detail-approximate-pin');
+  await enlargeText(page);
+  await scrollDetail(page, 420);
+  await captureScreen(page, 'detail-large-text');
+  await page.getByText('Your visits').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-large-text-visits');
 });
 
 test('delisted museum', async ({ page }) => {

@@ -17,7 +17,7 @@ export function TitleSection({ museum }) {
         {describeLocation(museum, origin, units)}
       </Text>
       {museum.locationPrecision === 'city' && (
-        <Text variant="secondary">The pin marks the town, not the building.</Text>
+        <Text variant="secondary">The map pin is approximate.</Text>
       )}
     </View>
   );
