@@ -17,6 +17,8 @@ export const LOCATION_PRECISIONS = ['building', 'city'];
 // z.url() needs the URL class, which is a slow polyfill on Hermes and absent from JavaScriptCore.
 const HTTP_URL_PATTERN = /^https?:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i;
 const LEAP_YEAR = 2024;
+// A longer name or city would be refused by the membership form and by `POST /pass`.
+const MAX_NAME_LENGTH = 120;
 
 // Constructing a formatter is slow, and a dataset has only a few dozen distinct zones.
 const validTimeZones = new Set();
@@ -87,10 +89,10 @@ const exclusionSchema = z.object({
 
 const museumFieldsSchema = z.object({
   id: textSchema,
-  name: textSchema,
+  name: textSchema.max(MAX_NAME_LENGTH),
   otherNames: z.array(textSchema).optional(),
   address: z.string().default(''),
-  city: textSchema,
+  city: textSchema.max(MAX_NAME_LENGTH),
   region: z.string().default(''),
   country: z.string().default(''),
   lat: z.number().min(-90).max(90),
