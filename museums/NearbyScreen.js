@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { TabScreen } from '../common/components/TabScreen.js';
 import { useAndroidBack } from '../common/hooks/useAndroidBack.js';
-import { useOrigin } from '../map/hooks/useLocation.js';
+import { useChosenPlace } from '../map/hooks/useLocation.js';
+import { useLocationPolling } from '../map/hooks/useLocationPolling.js';
 import { choosePlace, refreshLocation } from '../map/stores/locationStore.js';
 import { NearbyList } from './components/nearby/NearbyList.js';
 import { NearbyMap } from './components/nearby/NearbyMap.js';
@@ -10,19 +11,19 @@ import { NearbySubtitle } from './components/nearby/NearbySubtitle.js';
 import { OriginChooser } from './components/nearby/OriginChooser.js';
 import { useNearbyFilters } from './hooks/useNearbyFilters.js';
 import { useNearbyMuseums } from './hooks/useNearbyMuseums.js';
-import { getNearbyRegion } from './rules/nearby.js';
 import { addRecentPlace } from './stores/recentSearchStore.js';
 
 export function NearbyScreen({ navigation }) {
-  const origin = useOrigin();
+  const chosenPlace = useChosenPlace();
   const filterState = useNearbyFilters();
-  const { items, markers, summary } = useNearbyMuseums(origin, filterState);
+  const results = useNearbyMuseums(filterState);
   // `list`, `map` or `chooser`.
   const [mode, setMode] = useState('list');
   const showList = () => setMode('list');
   const showChooser = () => setMode('chooser');
 
-  useAndroidBack(useIsFocused() && origin !== null && mode !== 'list', showList);
+  useLocationPolling();
+  useAndroidBack(useIsFocused() && results !== null && mode !== 'list', showList);
   // Another tab can choose a place or a card and then open this one to show its museums.
   useEffect(
     () =>
@@ -37,26 +38,27 @@ export function NearbyScreen({ navigation }) {
     [navigation],
   );
 
-  const originActions = {
-    onSelectPlace(place) {
-      choosePlace(place);
-      addRecentPlace(place);
-      showList();
-    },
-    onUseDeviceLocation() {
-      choosePlace(null);
-      refreshLocation({ shouldAsk: true });
-      showList();
-    },
-  };
-  const subtitle = origin && <NearbySubtitle summary={summary} onPress={showChooser} />;
+  function selectPlace(place) {
+    choosePlace(place);
+    addRecentPlace(place);
+    showList();
+  }
 
-  if (!origin || mode === 'chooser') {
+  function selectDeviceLocation() {
+    choosePlace(null);
+    refreshLocation({ shouldAsk: true });
+    showList();
+  }
+
+  const subtitle = results && <NearbySubtitle summary={results.summary} onPress={showChooser} />;
+
+  if (!results || mode === 'chooser') {
     return (
       <TabScreen title="Nearby" subtitle={subtitle}>
         <OriginChooser
-          {...originActions}
-          hasOrigin={origin !== null}
+          hasOrigin={results !== null}
+          onSelectPlace={selectPlace}
+          onUseDeviceLocation={selectDeviceLocation}
           // A position that arrives while the user types must not replace the field.
           onFocus={showChooser}
           onCancel={showList}
@@ -66,8 +68,8 @@ export function NearbyScreen({ navigation }) {
   }
 
   // Another place or card resets the scroll offset and the camera; a new position does not.
-  const resultsKey = [origin.label, filterState.membership?.id].join();
-  const region = getNearbyRegion(items, origin);
+  const resultsKey = [chosenPlace?.label, chosenPlace?.areaCode, filterState.membership?.id].join();
+  const { items, markers, region } = results;
   const resultProps = { items, markers, region, filterState, onPressMuseum: openMuseum };
 
   if (mode === 'map') return <NearbyMap key={resultsKey} {...resultProps} onShowList={showList} />;
@@ -76,7 +78,7 @@ export function NearbyScreen({ navigation }) {
       <NearbyList
         key={resultsKey}
         {...resultProps}
-        {...originActions}
+        onUseDeviceLocation={selectDeviceLocation}
         onShowMap={() => setMode('map')}
       />
     </TabScreen>

@@ -12,7 +12,18 @@ export function useChosenPlace() {
   return useLocationStore((state) => state.chosenPlace);
 }
 
-/** Returns the point that distances are measured from, or null if there is none. */
+/** Returns the chosen place if it is a whole state, province or country, else null. */
+export function useChosenArea() {
+  const chosenPlace = useChosenPlace();
+  return chosenPlace?.areaCode ? chosenPlace : null;
+}
+
+/**
+ * Returns the point that distances are measured from, or null if there is none: the chosen place
+ * (with `label`) unless it is an area, or else the device's last fix (with `isStale` if expired).
+ */
 export function useOrigin() {
-  return useLocationStore((state) => state.chosenPlace ?? state.position);
+  return useLocationStore(({ chosenPlace, position, stalePosition }) =>
+    chosenPlace && !chosenPlace.areaCode ? chosenPlace : (position ?? stalePosition),
+  );
 }

@@ -1,8 +1,10 @@
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
+import { Platform } from 'react-native';
+import { MS_PER_MINUTE } from '../../common/rules/calendar.js';
 
 const POSITION_TIMEOUT_MS = 15_000;
-const MAX_RECENT_POSITION_AGE_MS = 5 * 60_000;
+const MAX_RECENT_POSITION_AGE_MS = 5 * MS_PER_MINUTE;
 
 function convertToPosition({ coords }) {
   return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
@@ -17,6 +19,13 @@ export async function getLocationAccess(shouldAsk) {
     ? await Location.requestForegroundPermissionsAsync()
     : await Location.getForegroundPermissionsAsync();
   return status === 'undetermined' ? 'notAsked' : status;
+}
+
+/** Only Android prompts after `denied`, which is also its status for an expired one-time grant. */
+export async function canAskForAccessAgain() {
+  if (Platform.OS !== 'android') return false;
+  const { canAskAgain } = await Location.getForegroundPermissionsAsync();
+  return canAskAgain;
 }
 
 /** Resolves at once to the system's cached position, or null if it has no recent one. */

@@ -1,6 +1,11 @@
 import { fakeLocationModule, setFakeLocation } from '../../test/support/fakeLocation.js';
 import { CHICAGO, DENVER } from '../../test/support/fixtures.js';
-import { choosePlace, refreshLocation, useLocationStore } from './locationStore.js';
+import {
+  choosePlace,
+  refreshLocation,
+  refreshOutdatedLocation,
+  useLocationStore,
+} from './locationStore.js';
 
 // Babel copies the exports of a module without `__esModule`, which would bypass the spies below.
 jest.mock('expo-location', () =>
@@ -16,10 +21,7 @@ function refreshFrom(location, options) {
 
 /** Starts a refresh whose position request never settles. */
 async function startStalledRefresh() {
-  jest
-    .spyOn(fakeLocationModule, 'getCurrentPositionAsync')
-    .mockReturnValueOnce(new Promise(() => {}));
-  refreshFrom(CHICAGO);
+  refreshFrom({ state: 'locating' });
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -68,6 +70,37 @@ test('keeps the previous position after a failure but does not return it as new'
 
   expect(result).toEqual({ status: 'timedOut' });
   expect(useLocationStore.getState().position).toMatchObject(CHICAGO);
+});
+
+test('a refresh at once expires a position older than 10 minutes', async () => {
+  await refreshFrom(CHICAGO);
+  jest.advanceTimersByTime(600_001);
+
+  refreshFrom({ state: 'locating' });
+
+  expect(useLocationStore.getState()).toMatchObject({ position: null, stalePosition: CHICAGO });
+});
+
+test('discards an expired position when the permission is revoked', async () => {
+  await refreshFrom(CHICAGO);
+  jest.advanceTimersByTime(600_001);
+
+  await refreshFrom({ state: 'denied' });
+
+  expect(useLocationStore.getState().stalePosition).toBeNull();
+});
+
+test.each([
+  ['keeps', 119_999, CHICAGO],
+  ['replaces', 120_000, DENVER],
+])('refreshOutdatedLocation %s a fix aged %i ms', async (_verb, ageMs, expectedPosition) => {
+  await refreshFrom(CHICAGO);
+  setFakeLocation(DENVER);
+  jest.advanceTimersByTime(ageMs);
+
+  await refreshOutdatedLocation();
+
+  expect(useLocationStore.getState().position).toMatchObject(expectedPosition);
 });
 
 test('discards the position when the permission is revoked', async () => {

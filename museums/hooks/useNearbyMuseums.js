@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useClockStore } from '../../common/stores/clockStore.js';
+import { useChosenArea, useOrigin } from '../../map/hooks/useLocation.js';
 import { useCoverageContext } from '../../memberships/hooks/useCoverage.js';
 import { useUnits } from '../../settings/hooks/useSettings.js';
 import {
@@ -7,15 +8,23 @@ import {
   createSortedMuseumItems,
   filterMuseumItems,
 } from '../rules/museumItems.js';
-import { summarizeNearby } from '../rules/nearby.js';
+import {
+  filterMuseumsByArea,
+  getAreaRegion,
+  getNearbyRegion,
+  summarizeNearby,
+} from '../rules/nearby.js';
 import { useMuseums } from './useMuseums.js';
 
 /**
- * Returns the filtered `items` by distance from `origin`, their map `markers`, and the `summary`
- * of the unfiltered area. With `membership`, only that card counts and only its museums remain.
+ * Returns the filtered `items` of the chosen area or around the origin, their map `markers` and
+ * `region`, and the `summary` of the unfiltered items; or null without an area or an origin. With
+ * `membership`, only that card counts and only its museums remain.
  */
-export function useNearbyMuseums(origin, { filters, membership }) {
+export function useNearbyMuseums({ filters, membership }) {
   const museums = useMuseums();
+  const origin = useOrigin();
+  const area = useChosenArea();
   const coverageContext = useCoverageContext();
   const units = useUnits();
   // Without "Open now" the list does not depend on the time, so a clock tick must not render it.
@@ -26,10 +35,11 @@ export function useNearbyMuseums(origin, { filters, membership }) {
     () => (membership ? { ...coverageContext, memberships: [membership] } : coverageContext),
     [coverageContext, membership],
   );
-  const allItems = useMemo(
-    () => (origin ? createSortedMuseumItems(museums, origin, selectedContext) : []),
-    [museums, origin, selectedContext],
-  );
+  const allItems = useMemo(() => {
+    if (!area && !origin) return [];
+    const areaMuseums = area ? filterMuseumsByArea(museums, area) : museums;
+    return createSortedMuseumItems(areaMuseums, origin, selectedContext);
+  }, [museums, area, origin, selectedContext]);
   const items = useMemo(() => {
     const isCoveredOnly = filters.isCoveredOnly || membership !== undefined;
     return filterMuseumItems(allItems, { ...filters, isCoveredOnly }, now);
@@ -37,9 +47,11 @@ export function useNearbyMuseums(origin, { filters, membership }) {
 
   const markers = useMemo(() => items.map(createMuseumMarker), [items]);
   const summary = useMemo(
-    () => summarizeNearby(allItems, { hasMembership, units }),
-    [allItems, hasMembership, units],
+    () => summarizeNearby(allItems, { hasMembership, units, isArea: area !== null }),
+    [allItems, hasMembership, units, area],
   );
 
-  return { items, markers, summary };
+  if (!area && !origin) return null;
+  const region = area ? getAreaRegion(items, area) : getNearbyRegion(items, origin);
+  return { items, markers, region, summary };
 }

@@ -3,16 +3,17 @@ import { getZonedDateTime } from '../../common/rules/calendar.js';
 import { convertKmToUnits, formatClockTime } from '../../common/rules/format.js';
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { describeOpenStatus } from './hoursText.js';
-import { formatLocality, formatMuseumDistance } from './museumText.js';
+import { formatLocality, formatMuseumDistance, getOriginName } from './museumText.js';
 
 const ORIGIN_NAMES = { homeMuseum: 'your home museum', residence: 'your own home' };
 
-/** Returns the address and, given an `origin`, the distance. A chosen place is named. */
+/** Returns the address and, given an `origin`, the distance from it. */
 export function describeLocation(museum, origin, units) {
   const address = [museum.address, formatLocality(museum)].filter(Boolean).join(', ');
   if (!origin) return address;
   const distance = formatMuseumDistance(museum, getDistanceKm(origin, museum), units);
-  return `${address} · ${distance}${origin.label ? ` from ${origin.label}` : ''}`;
+  const originName = getOriginName(origin);
+  return `${address} · ${distance}${originName ? ` from ${originName}` : ''}`;
 }
 
 /** Returns a sentence if the museum's clock differs from the device's at `now`, else undefined. */

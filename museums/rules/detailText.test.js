@@ -16,6 +16,12 @@ test('describeLocation names a chosen place', () => {
   );
 });
 
+test('describeLocation says that a distance is from an expired position', () => {
+  expect(describeLocation(createMuseum(), { ...MILWAUKEE, isStale: true }, 'mi')).toBe(
+    '1 Example Street, Chicago, IL · 81 mi from your last location',
+  );
+});
+
 test.each([
   ['America/Winnipeg', undefined],
   ['America/Denver', "It's 11 AM in Golden. Hours are in local time."],

@@ -5,6 +5,11 @@ export function formatLocality({ city, region }) {
   return [city, region].filter(Boolean).join(', ');
 }
 
+/** Returns the name of a result of `useOrigin`, or undefined for the current position or none. */
+export function getOriginName(origin) {
+  return origin?.isStale ? 'your last location' : origin?.label;
+}
+
 export function formatMuseumDistance(museum, distanceKm, units) {
   return formatDistance(distanceKm, units, { isApproximate: museum.locationPrecision === 'city' });
 }

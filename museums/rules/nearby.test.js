@@ -1,5 +1,11 @@
 import { CHICAGO, createMuseum, moveNorth } from '../../test/support/fixtures.js';
-import { filterItemsByRegion, getNearbyRegion, summarizeNearby } from './nearby.js';
+import {
+  filterItemsByRegion,
+  filterMuseumsByArea,
+  getAreaRegion,
+  getNearbyRegion,
+  summarizeNearby,
+} from './nearby.js';
 
 const MEMBER_OPTIONS = { hasMembership: true, units: 'mi' };
 
@@ -54,4 +60,24 @@ test('frames the nearest museums when none is local', () => {
 
 test('frames the origin when there is no museum', () => {
   expect(getNearbyRegion([], CHICAGO)).toMatchObject(CHICAGO);
+});
+
+test('frames every museum of an area', () => {
+  const items = [createItem(1), createItem(900)];
+
+  expect(filterItemsByRegion(items, getAreaRegion(items, CHICAGO))).toHaveLength(2);
+});
+
+test.each([
+  ['CA', ['ON']],
+  ['US-CA', ['CA']],
+])('the area code %s keeps the museums in %j', (areaCode, expectedRegions) => {
+  const museums = [
+    createMuseum({ country: 'CA', region: 'ON' }),
+    createMuseum({ country: 'US', region: 'CA' }),
+  ];
+
+  const areaMuseums = filterMuseumsByArea(museums, { areaCode });
+
+  expect(areaMuseums.map(({ region }) => region)).toEqual(expectedRegions);
 });

@@ -7,7 +7,11 @@ const MAX_RECENT_SEARCH_COUNT = 5;
 const recentSearchSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('text'), label: z.string() }),
   z.object({ type: z.literal('museum'), label: z.string(), museumId: z.string() }),
-  pointSchema.extend({ type: z.literal('place'), label: z.string() }),
+  pointSchema.extend({
+    type: z.literal('place'),
+    label: z.string(),
+    areaCode: z.string().optional(),
+  }),
 ]);
 
 /** Submitted texts and picked museums and places, newest first. */
@@ -16,6 +20,7 @@ export const useRecentSearchStore = createPersistentStore({
   version: 1,
   schema: z.object({ searches: z.array(recentSearchSchema) }),
   initialState: { searches: [] },
+  mergeStates: (storedState) => storedState,
 });
 
 export function getRecentSearchKey({ type, museumId, label }) {
@@ -30,8 +35,8 @@ export function addRecentSearch(search) {
   });
 }
 
-export function addRecentPlace({ label, lat, lon }) {
-  addRecentSearch({ type: 'place', label, lat, lon });
+export function addRecentPlace({ label, lat, lon, areaCode }) {
+  addRecentSearch({ type: 'place', label, lat, lon, areaCode });
 }
 
 export function clearRecentSearches() {

@@ -1,6 +1,16 @@
+import { SIMULATED_LOCATION_KEY } from '../../dev/frame/simulatedLocation.js';
 import { createSampleStates } from '../../dev/sampleData.js';
 import { CHICAGO, createMembership, NOW } from '../support/fixtures.js';
-import { captureScreen, openApp, selectTab, setOffline, test } from '../support/preview.js';
+import { dragMapSheet } from '../support/nearbyPreview.js';
+import {
+  captureScreen,
+  clickButton,
+  enlargeText,
+  openApp,
+  selectTab,
+  setOffline,
+  test,
+} from '../support/preview.js';
 
 const LOCATIONS_BY_SCREEN_NAME = {
   'not-asked': { ...CHICAGO, state: 'prompt' },
@@ -29,6 +39,36 @@ test('list and map', async ({ page }) => {
   await captureScreen(page, 'nearby-map-area');
   await setOffline(page, true);
   await captureScreen(page, 'nearby-map-offline');
+});
+
+test('a whole state, the sheet positions and large text', async ({ page }) => {
+  await openApp(page, { states: createSampleStates(NOW) });
+  await clickButton(page, /Change place/);
+  await page.getByLabel('Enter a place').fill('Texas');
+  await clickButton(page, 'Texas');
+  await captureScreen(page, 'nearby-state');
+  await clickButton(page, 'Show map');
+  await captureScreen(page, 'nearby-state-map');
+  await dragMapSheet(page, 0);
+  await captureScreen(page, 'nearby-sheet-expanded');
+  await dragMapSheet(page, page.viewportSize().height - 1);
+  await captureScreen(page, 'nearby-sheet-collapsed');
+  await clickButton(page, 'Show list');
+  await enlargeText(page);
+  await page.getByTestId('museum-row').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'nearby-large-text');
+});
+
+test('expired position', async ({ page }) => {
+  await openApp(page, { states: createSampleStates(NOW) });
+  await page.getByTestId('museum-row').first().waitFor();
+  await page.evaluate(
+    (storageKey) => localStorage.setItem(storageKey, JSON.stringify({ state: 'timedOut' })),
+    SIMULATED_LOCATION_KEY,
+  );
+  await page.clock.fastForward('01:00:00');
+  await page.getByText('Last location').waitFor();
+  await captureScreen(page, 'nearby-last-location');
 });
 
 test('one card and another place', async ({ page }) => {

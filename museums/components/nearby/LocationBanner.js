@@ -2,7 +2,7 @@ import { Linking, Platform } from 'react-native';
 import { Banner } from '../../../common/components/Banner.js';
 import { useServices } from '../../../common/hooks/useServices.js';
 import { showToast } from '../../../common/stores/toastStore.js';
-import { refreshLocation } from '../../../map/stores/locationStore.js';
+import { refreshLocation, useLocationStore } from '../../../map/stores/locationStore.js';
 
 const ANDROID_LOCATION_SETTINGS_ACTION = 'android.settings.LOCATION_SOURCE_SETTINGS';
 const BANNERS_BY_ISSUE = {
@@ -36,11 +36,12 @@ const BANNERS_BY_ISSUE = {
   },
 };
 
-const RETRY_ACTION = { label: 'Try again', onPress: () => refreshLocation({ shouldAsk: true }) };
+const requestLocation = () => refreshLocation({ shouldAsk: true });
 
 /** `issue` is a result of `useLocationIssue`. */
 export function LocationBanner({ issue }) {
   const { openSystemSettings } = useServices();
+  const canAskAgain = useLocationStore((state) => state.canAskAgain);
   const { isRetryable, ...bannerProps } = BANNERS_BY_ISSUE[issue];
 
   async function openSettings() {
@@ -55,6 +56,12 @@ export function LocationBanner({ issue }) {
     }
   }
 
-  const settingsAction = { label: 'Open phone settings', onPress: openSettings };
-  return <Banner {...bannerProps} action={isRetryable ? RETRY_ACTION : settingsAction} />;
+  function getAction() {
+    if (isRetryable) return { label: 'Try again', onPress: requestLocation };
+    if (issue === 'denied' && canAskAgain)
+      return { label: 'Allow access', onPress: requestLocation };
+    return { label: 'Open phone settings', onPress: openSettings };
+  }
+
+  return <Banner {...bannerProps} action={getAction()} />;
 }

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../../common/components/EmptyState.js';
+import { useChosenArea } from '../../../map/hooks/useLocation.js';
+import { choosePlace } from '../../../map/stores/locationStore.js';
 import { useCoverageContext } from '../../../memberships/hooks/useCoverage.js';
 import { isMembershipExpired } from '../../../memberships/rules/coverage.js';
+import { useMuseums } from '../../hooks/useMuseums.js';
+import { filterMuseumsByArea } from '../../rules/nearby.js';
 
-/** Explains why the filters of `filterState` match no museum. */
-export function NearbyEmptyState({ filterState: { filters, membership, clearFilters } }) {
+function FilterEmptyState({ filterState: { filters, membership, clearFilters } }) {
   const navigation = useNavigation();
   const { memberships: allMemberships, now } = useCoverageContext();
   const memberships = membership ? [membership] : allMemberships;
@@ -41,6 +44,26 @@ export function NearbyEmptyState({ filterState: { filters, membership, clearFilt
       title="No museums match"
       message="Turn off a filter to see more."
       action={{ label: 'Clear filters', onPress: clearFilters }}
+    />
+  );
+}
+
+/** Explains why the chosen area or the filters of `filterState` match no museum. */
+export function NearbyEmptyState({ filterState }) {
+  const museums = useMuseums();
+  const area = useChosenArea();
+  if (!area || filterMuseumsByArea(museums, area).length > 0) {
+    return <FilterEmptyState filterState={filterState} />;
+  }
+  return (
+    <EmptyState
+      icon="map"
+      title={`No museums listed in ${area.label}`}
+      message="There may be some just beyond it."
+      action={{
+        label: 'Show the nearest',
+        onPress: () => choosePlace({ ...area, areaCode: undefined }),
+      }}
     />
   );
 }

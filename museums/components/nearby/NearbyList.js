@@ -17,9 +17,8 @@ import { LocationBanner } from './LocationBanner.js';
 import { MapPreview } from './MapPreview.js';
 import { NearbyEmptyState } from './NearbyEmptyState.js';
 import { NearbyFilterPills } from './NearbyFilterPills.js';
-import { OriginField } from './OriginField.js';
 
-function OriginControls({ onSelectPlace, onUseDeviceLocation }) {
+function OriginNotice({ onUseDeviceLocation }) {
   const chosenPlace = useChosenPlace();
   const issue = useLocationIssue();
   if (chosenPlace) {
@@ -32,13 +31,7 @@ function OriginControls({ onSelectPlace, onUseDeviceLocation }) {
       />
     );
   }
-  if (!issue) return null;
-  return (
-    <>
-      <LocationBanner issue={issue} />
-      <OriginField onSelectPlace={onSelectPlace} />
-    </>
-  );
+  return issue ? <LocationBanner issue={issue} /> : null;
 }
 
 function MembershipInvitation() {
@@ -63,7 +56,7 @@ export function NearbyList({
   filterState,
   onPressMuseum,
   onShowMap,
-  ...originActions
+  onUseDeviceLocation,
 }) {
   const listRef = useRef(null);
   const [refreshPosition, isRefreshing] = useExclusiveAction(() => refreshLocation());
@@ -71,7 +64,7 @@ export function NearbyList({
 
   const header = (
     <View style={styles.header}>
-      <OriginControls {...originActions} />
+      <OriginNotice onUseDeviceLocation={onUseDeviceLocation} />
       <MapPreview region={region} markers={markers} onPress={onShowMap} />
       <NearbyFilterPills filterState={filterState} style={styles.pills} />
       {filterState.filters.isOpenNow && (

@@ -6,10 +6,26 @@ import { SHEET_CHROME_PROPS } from '../../../common/components/SheetChrome.js';
 import { Text } from '../../../common/components/Text.js';
 import { formatCount } from '../../../common/rules/format.js';
 import { colors, spacing } from '../../../common/theme.js';
-import { useChosenPlace } from '../../../map/hooks/useLocation.js';
+import { useChosenArea, useOrigin } from '../../../map/hooks/useLocation.js';
+import { getOriginName } from '../../rules/museumText.js';
 import { filterItemsByRegion } from '../../rules/nearby.js';
 import { MuseumList } from '../MuseumList.js';
 import { NearbyEmptyState } from './NearbyEmptyState.js';
+
+function SheetTitles({ museumCount, isRegionSearched }) {
+  const origin = useOrigin();
+  const defaultTitle = useChosenArea()?.label ?? 'Nearest museums';
+  return (
+    <View style={styles.titles}>
+      <Text variant="section" role="heading" aria-live="polite" numberOfLines={1}>
+        {isRegionSearched ? `${formatCount(museumCount, 'museum')} here` : defaultTitle}
+      </Text>
+      <Text variant="secondary" numberOfLines={1}>
+        {origin ? `Distances from ${getOriginName(origin) ?? 'your location'}` : 'Sorted by name'}
+      </Text>
+    </View>
+  );
+}
 
 /** Lists the `items` in `searchedRegion`, or all of them, with the selected museum first. */
 export function NearbySheet({
@@ -22,7 +38,6 @@ export function NearbySheet({
   ...sheetProps
 }) {
   const listRef = useRef(null);
-  const originLabel = useChosenPlace()?.label ?? 'your location';
 
   const regionItems = useMemo(
     () => (searchedRegion ? filterItemsByRegion(items, searchedRegion) : items),
@@ -48,14 +63,7 @@ export function NearbySheet({
   return (
     <BottomSheet {...SHEET_CHROME_PROPS} enableDynamicSizing={false} {...sheetProps}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text variant="section" role="heading" aria-live="polite" numberOfLines={1}>
-            {searchedRegion
-              ? `${formatCount(regionItems.length, 'museum')} here`
-              : 'Nearest museums'}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>{`Distances from ${originLabel}`}</Text>
-        </View>
+        <SheetTitles museumCount={regionItems.length} isRegionSearched={searchedRegion !== null} />
         <Pill icon="list" label="List" aria-label="Show list" onPress={onShowList} />
       </View>
       <MuseumList

@@ -3,15 +3,17 @@ import { Icon } from '../../../common/components/Icon.js';
 import { Text } from '../../../common/components/Text.js';
 import { Touchable } from '../../../common/components/Touchable.js';
 import { colors, spacing } from '../../../common/theme.js';
-import { useChosenPlace, useLocationStatus } from '../../../map/hooks/useLocation.js';
+import { useChosenPlace, useLocationStatus, useOrigin } from '../../../map/hooks/useLocation.js';
 
 // Extends one line of text to a 44 pt target without moving it.
 const TOUCH_PADDING = 13;
 
-/** Names the origin of the distances, before `summary`. Pressing it changes the origin. */
+/** Names the place that Nearby shows, before `summary`. Pressing it changes the place. */
 export function NearbySubtitle({ summary, onPress }) {
   const chosenPlace = useChosenPlace();
-  const deviceLabel = useLocationStatus() === 'timedOut' ? 'Last location' : 'Current location';
+  const origin = useOrigin();
+  const isOutdated = useLocationStatus() === 'timedOut' || origin?.isStale;
+  const deviceLabel = isOutdated ? 'Last location' : 'Current location';
   const originLabel = chosenPlace?.label ?? deviceLabel;
   return (
     <Touchable

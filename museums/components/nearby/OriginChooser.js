@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../common/components/EmptyState.js';
 import { ListGroup } from '../../../common/components/ListGroup.js';
@@ -8,11 +9,11 @@ import { Skeleton } from '../../../common/components/Skeleton.js';
 import { TextButton } from '../../../common/components/TextButton.js';
 import { spacing } from '../../../common/theme.js';
 import { PlaceList } from '../../../map/components/PlaceList.js';
+import { PlacePicker } from '../../../map/components/PlacePicker.js';
 import { useLocationStatus } from '../../../map/hooks/useLocation.js';
 import { useLocationIssue } from '../../hooks/useLocationIssue.js';
 import { useRecentSearches } from '../../hooks/useRecentSearches.js';
 import { LocationBanner } from './LocationBanner.js';
-import { OriginField } from './OriginField.js';
 
 function RecentPlaces({ onSelectPlace }) {
   const places = useRecentSearches().filter(({ type }) => type === 'place');
@@ -56,6 +57,7 @@ export function OriginChooser({
   onCancel,
 }) {
   const issue = useLocationIssue();
+  const [placeText, setPlaceText] = useState('');
   return (
     <ScrollScreen contentContainerStyle={styles.content}>
       {hasOrigin && (
@@ -66,7 +68,15 @@ export function OriginChooser({
         />
       )}
       {!hasOrigin && issue && <LocationBanner issue={issue} />}
-      <OriginField autoFocus={hasOrigin} onFocus={onFocus} onSelectPlace={onSelectPlace} />
+      <PlacePicker
+        aria-label="Enter a place"
+        offlineMessage="The Search tab still finds museums by name or town."
+        autoFocus={hasOrigin}
+        value={placeText}
+        onChangeText={setPlaceText}
+        onFocus={onFocus}
+        onSelectPlace={onSelectPlace}
+      />
       {hasOrigin && (
         <ListGroup>
           <ListRow

@@ -7,15 +7,16 @@ import { TextButton } from '../../../common/components/TextButton.js';
 import { formatCount } from '../../../common/rules/format.js';
 import { sizes, spacing } from '../../../common/theme.js';
 import { PlaceSuggestions } from '../../../map/components/PlaceSuggestions.js';
-import { useChosenPlace } from '../../../map/hooks/useLocation.js';
+import { useOrigin } from '../../../map/hooks/useLocation.js';
 import { useSearchResults } from '../../hooks/useSearchResults.js';
+import { getOriginName } from '../../rules/museumText.js';
 import { MuseumList } from '../MuseumList.js';
 
 // Keeps the Places section above the keyboard.
 const COLLAPSED_ROW_COUNT = 2;
 
 function MuseumsHeader({ museumCount, onExpand }) {
-  const chosenPlace = useChosenPlace();
+  const originName = getOriginName(useOrigin());
   return (
     <View aria-live="polite">
       <SectionHeader
@@ -23,7 +24,7 @@ function MuseumsHeader({ museumCount, onExpand }) {
         accessory={onExpand && <TextButton label="Show all" onPress={onExpand} />}
         style={styles.sectionHeader}
       />
-      {chosenPlace && <Text variant="secondary">{`Distances from ${chosenPlace.label}`}</Text>}
+      {originName ? <Text variant="secondary">{`Distances from ${originName}`}</Text> : null}
     </View>
   );
 }
