@@ -5,7 +5,12 @@ import {
   readRegionTable,
   readTownTable,
 } from '../../data/gazetteer/tables.js';
-import { COUNTRY_NAMES, REGION_ALIASES, TOWN_ALIASES } from '../../data/gazetteer/aliases.js';
+import {
+  COUNTRY_NAMES,
+  NAMED_AREAS,
+  REGION_ALIASES,
+  TOWN_ALIASES,
+} from '../../data/gazetteer/aliases.js';
 import {
   getQualifierKey,
   getSearchKey,
@@ -15,6 +20,7 @@ import {
 export const MAJOR_TOWN_POPULATION = 50_000;
 // Ranks a region below a large namesake (New York, NY) and above a small one (Indiana, PA).
 const REGION_RANKING_POPULATION = 200_000;
+const NAMED_AREA_RANKING_POPULATION = 50_000;
 const SINGLE_TOWN_REGION_CODES = ['DC', 'CDMX'];
 // Each is located at its capital.
 const COUNTRIES = [
@@ -27,20 +33,40 @@ function addToIndex(index, key, value) {
   index.update(key, (values = []) => (values.includes(value) ? values : values.concat(value)));
 }
 
-function getRegionKeys({ code, name, country }) {
-  return [code, name, ...(REGION_ALIASES[code] ?? [])].flatMap((regionName) =>
-    ['', ...COUNTRY_NAMES[country]].map((countryName) =>
+function getRegionNames({ code, name }) {
+  return [code, name, ...(REGION_ALIASES[code] ?? [])];
+}
+
+function getRegionKeys(region) {
+  return getRegionNames(region).map(getQualifierKey);
+}
+
+function getRegionWithCountryKeys(region) {
+  return getRegionNames(region).flatMap((regionName) =>
+    COUNTRY_NAMES[region.country].map((countryName) =>
       getQualifierKey(`${regionName} ${countryName}`),
     ),
   );
+}
+
+function indexNames(nameIndex, names, entry) {
+  for (const name of new Set([...names, removeOptionalPrefix(names[0])])) {
+    addToIndex(nameIndex, getSearchKey(name), entry);
+  }
+}
+
+function indexNamedArea(nameIndex, names, town) {
+  const label = `${names[0]}, ${town.regionCode}`;
+  const entry = { ...town, label, kind: 'region', population: NAMED_AREA_RANKING_POPULATION };
+  indexNames(nameIndex, names, entry);
 }
 
 function indexTowns(nameIndex) {
   for (const { regionCode, name, lat, lon, population } of readTownTable()) {
     const label = `${name}, ${regionCode}`;
     const entry = { label, lat, lon, kind: 'town', regionCode, population };
-    const names = [name, removeOptionalPrefix(name), ...(TOWN_ALIASES[label] ?? [])];
-    for (const townName of new Set(names)) addToIndex(nameIndex, getSearchKey(townName), entry);
+    indexNames(nameIndex, [name, ...(TOWN_ALIASES[label] ?? [])], entry);
+    if (label in NAMED_AREAS) indexNamedArea(nameIndex, NAMED_AREAS[label], entry);
   }
 }
 
@@ -48,7 +74,7 @@ function createAreaEntry(area) {
   return { ...area, kind: 'region', population: REGION_RANKING_POPULATION };
 }
 
-function indexRegions(nameIndex, regions) {
+function indexRegions(nameIndex, regionWithCountryIndex, regions) {
   for (const region of regions.filter(({ code }) => !SINGLE_TOWN_REGION_CODES.includes(code))) {
     const { code, name, country, lat, lon } = region;
     const hasLargerNamesake = nameIndex
@@ -59,6 +85,10 @@ function indexRegions(nameIndex, regions) {
     const entry = createAreaEntry({ label, lat, lon, areaCode: `${country}-${code}` });
     for (const key of [getSearchKey(label), ...getRegionKeys(region)]) {
       addToIndex(nameIndex, key, entry);
+    }
+    // In nameIndex, "WA, US" would match the start of Wausau.
+    for (const key of getRegionWithCountryKeys(region)) {
+      addToIndex(regionWithCountryIndex, key, entry);
     }
   }
 }
@@ -80,8 +110,12 @@ function indexCountries(nameIndex) {
 function createQualifierIndex(regions) {
   const qualifierIndex = new SearchableMap();
   for (const region of regions) {
-    const countryNames = getStandaloneCountryNames(region.country);
-    for (const key of [...getRegionKeys(region), ...countryNames.map(getQualifierKey)]) {
+    const countryKeys = getStandaloneCountryNames(region.country).map(getQualifierKey);
+    for (const key of [
+      ...getRegionKeys(region),
+      ...getRegionWithCountryKeys(region),
+      ...countryKeys,
+    ]) {
       addToIndex(qualifierIndex, key, region.code);
     }
   }
@@ -105,8 +139,9 @@ function createPostalIndex(regions) {
 export function loadGazetteer() {
   const regions = readRegionTable();
   const nameIndex = new SearchableMap();
+  const regionWithCountryIndex = new SearchableMap();
   indexTowns(nameIndex);
-  indexRegions(nameIndex, regions);
+  indexRegions(nameIndex, regionWithCountryIndex, regions);
   indexCountries(nameIndex);
   const majorNameIndex = SearchableMap.from(
     [...nameIndex].filter(([, entries]) =>
@@ -116,6 +151,7 @@ export function loadGazetteer() {
   return {
     nameIndex,
     majorNameIndex,
+    regionWithCountryIndex,
     qualifierIndex: createQualifierIndex(regions),
     postalIndex: createPostalIndex(regions),
   };

@@ -6,8 +6,11 @@ const MAX_RESULT_COUNT = 8;
 const MAX_POSTAL_CODE_TOWN_DISTANCE_KM = 50;
 const POSTAL_CODE_PATTERN =
   /\b(?:(\d{5})(?:[\s\p{Pd}]*\d{4}|[\s\p{Pd}]\d{1,3})?|([a-z]\d[a-z])(?:[\s\p{Pd}]*\d[a-z]?\d?)?)\b/giu;
-// A street up to its comma, a leading "downtown", or a postal code that is still being typed.
-const IGNORABLE_AFFIX_PATTERN = /^.*\d[^,]*,|^(downtown|near|city of) | (\d{1,4}|[a-z]\d)$/gi;
+// A street up to its comma, or a word such as "downtown".
+const IGNORABLE_PREFIX_PATTERN =
+  /^(?:.*\d[^,]*,|(?:(?:the|downtown|greater|metro|near|city of) )+)/i;
+// A postal code that is still being typed, CA meaning Canada, or a word such as "area".
+const IGNORABLE_SUFFIX_PATTERN = /[ ,](?:\d{1,4}|[a-z]\d|ca|downtown|metro|(?:metro )?area)$/i;
 
 /** Returns the towns that `text` ends with, spelled exactly and followed by their region. */
 function findAddressTowns(gazetteer, text) {
@@ -34,7 +37,9 @@ function searchText(gazetteer, text) {
   if (entries.length > 0) return entries;
   const addressTowns = findAddressTowns(gazetteer, text);
   if (addressTowns.length > 0) return addressTowns;
-  const strippedText = text.replace(IGNORABLE_AFFIX_PATTERN, '');
+  const strippedText = text
+    .replace(IGNORABLE_PREFIX_PATTERN, '')
+    .replace(IGNORABLE_SUFFIX_PATTERN, '');
   return strippedText === text ? [] : searchNames(gazetteer, tokenizeText(strippedText));
 }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { getDistanceKm } from '../../common/rules/geometry.js';
-import { TOWN_ALIASES } from '../../data/gazetteer/aliases.js';
+import { NAMED_AREAS, TOWN_ALIASES } from '../../data/gazetteer/aliases.js';
 import { loadGazetteer } from './gazetteer.js';
 import { geocodeQuery } from './geocodeQuery.js';
 
@@ -18,6 +18,8 @@ const QUERIES_BY_EXPECTED_LABEL = {
     'Chciago',
     'Chicago, Illinios',
     'downtown chicago',
+    'chicago area',
+    'the greater Chicago metro area',
     'Chicago, IL 606',
     'Hyde Park, Chicago, IL',
     '233 S Wacker Dr Chicago IL',
@@ -43,6 +45,10 @@ const QUERIES_BY_EXPECTED_LABEL = {
   'New York, NY': ['new york', 'N.Y.C.'],
   'Portland, OR': ['Portland'],
   'Portland, ME': ['Portland, Maine', 'portland me', 'Portland, Mai'],
+  'Toronto, ON': ['Toronto, CA'],
+  'Wausau, WI': ['waus'],
+  'Maui, HI': ['maui', 'Maui, Hawaii'],
+  Massachusetts: ['MA, USA'],
   'London, ON': ['London, Canada'],
   'Richmond, CA': ['Richmond, CA'],
   'St. Louis, MO': ['st louis', 'Saint Louis'],
@@ -80,6 +86,12 @@ describe('ranking', () => {
     }
   });
 
+  test('resolves every name of a named area to that area', () => {
+    for (const names of Object.values(NAMED_AREAS)) {
+      for (const name of names) assert.equal(getLabels(name)[0]?.split(',')[0], names[0]);
+    }
+  });
+
   test('ranks an entry first for its own label', () => {
     const entries = [...gazetteer.nameIndex.values(), ...gazetteer.postalIndex.values()].flat();
     const labels = entries
@@ -102,6 +114,7 @@ describe('results', () => {
     ['Chicago', 'town'],
     ['60601', 'postalCode'],
     ['Illinois', 'region'],
+    ['Long Island', 'region'],
     ['K0A 1A0', 'region'],
   ]) {
     test(`gives "${query}" the kind ${expectedKind}`, () => {

@@ -80,6 +80,12 @@ function findExactMatches({ nameIndex }, { nameKeys, regionCodes, isQualifierExa
   return scoreEntries(getExactValues(nameIndex, nameKeys), regionCodes, weight);
 }
 
+function findRegionWithCountryMatches({ regionWithCountryIndex }, tokens) {
+  if (tokens.length < 2) return [];
+  const regions = getExactValues(regionWithCountryIndex, [tokens.join('')]);
+  return scoreEntries(regions, undefined, EXACT_WEIGHT);
+}
+
 function findPrefixMatches(gazetteer, { nameKeys, regionCodes, isQualifierExact }) {
   if (regionCodes && !isQualifierExact) return [];
   const entries = nameKeys.flatMap((key) => {
@@ -117,6 +123,7 @@ export function searchNames(gazetteer, tokens) {
     ...findExactMatches(gazetteer, interpretation),
     ...findPrefixMatches(gazetteer, interpretation),
   ]);
+  literalMatches.push(...findRegionWithCountryMatches(gazetteer, tokens));
   const typoMatches = hasNumber ? [] : findTypoMatches(gazetteer, interpretations, literalMatches);
   return rankMatches([...literalMatches, ...typoMatches]);
 }
