@@ -3,16 +3,31 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
-// expo-document-picker copies a picked file into this cache directory on both platforms.
-const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+// The Expo modules of these names write their copies of a picked file to these cache directories.
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 // Mail apps, cloud drives and Android before version 10 give a JSON file the generic types.
 const PICKER_MEDIA_TYPES = ['application/json', 'text/plain', 'application/octet-stream'];
 
+/** The iOS document picker makes its own copy in `tmp/BUNDLE_ID-Inbox`. Android has no `tmp`. */
+function listInboxDirectories() {
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, 'tmp');
+  if (!temporaryDirectory.exists) return [];
+  return temporaryDirectory.list().filter(({ name }) => name.endsWith('-Inbox'));
+}
+
+function deleteDirectory(directory) {
+  if (directory.exists) directory.delete();
+}
+
+function deletePickerCopies() {
+  const cacheDirectories = PICKER_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+  [...cacheDirectories, ...listInboxDirectories()].forEach(deleteDirectory);
+}
+
+/** Deletes the last export, and any copy of a backup or photo that an interrupted pick left. */
 async function deleteCachedFiles() {
-  for (const directoryName of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-    const directory = new Directory(Paths.cache, directoryName);
-    if (directory.exists) directory.delete();
-  }
+  deleteDirectory(new Directory(Paths.cache, EXPORT_DIRECTORY_NAME));
+  deletePickerCopies();
 }
 
 /** Android can resolve before the receiving app reads the file, so the file stays in the cache. */
@@ -35,7 +50,7 @@ async function pickJsonFile(maxByteCount) {
     if (cachedCopy.size > maxByteCount) return { status: 'tooLarge' };
     return { status: 'picked', text: await cachedCopy.text() };
   } finally {
-    cachedCopy.delete();
+    deletePickerCopies();
   }
 }
 

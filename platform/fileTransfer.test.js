@@ -6,10 +6,15 @@ import { fileTransfer } from './fileTransfer.js';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-function createPickedCopy(text) {
-  const file = new File(Paths.cache, 'DocumentPicker', 'copy.json');
+function createFile(directory, path, text = '{}') {
+  const file = new File(directory, path);
   file.create({ intermediates: true });
   file.write(text);
+  return file;
+}
+
+function createPickedCopy(text) {
+  const file = createFile(Paths.cache, 'DocumentPicker/copy.json', text);
   DocumentPicker.getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
   return file;
 }
@@ -45,4 +50,23 @@ test('deletes a shared file with the cached files', async () => {
   await fileTransfer.deleteCachedFiles();
 
   expect(sharedFile.exists).toBe(false);
+});
+
+test("deletes the iOS picker's inbox copy and no other temporary file", async () => {
+  const container = Paths.document.parentDirectory;
+  const inboxCopy = createFile(container, 'tmp/app.rotunda-Inbox/backup.json');
+  const unrelatedFile = createFile(container, 'tmp/download.tmp');
+  createPickedCopy('{}');
+
+  await fileTransfer.pickJsonFile(4);
+
+  expect([inboxCopy.exists, unrelatedFile.exists]).toEqual([false, true]);
+});
+
+test('deletes a photo that an interrupted pick left in the cache', async () => {
+  const photoCopy = createFile(Paths.cache, 'ImagePicker/card.jpg');
+
+  await fileTransfer.deleteCachedFiles();
+
+  expect(photoCopy.exists).toBe(false);
 });

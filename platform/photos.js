@@ -32,19 +32,29 @@ async function createDownscaledJpeg(uri) {
   }
 }
 
+/** Resolves to the picker's result, or to `{ isDenied: true }`. */
+async function launchCamera() {
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { isDenied: true };
+  try {
+    return await ImagePicker.launchCameraAsync(PICKER_OPTIONS);
+  } catch (error) {
+    // Android 9 and earlier also ask for the storage permission here.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return { isDenied: true };
+    throw error;
+  }
+}
+
 /**
  * Opens the `camera` or the photo `library` and resolves to `{ status, jpegBase64? }`, where
  * `status` is `picked`, `canceled` or `denied`. `deleteCacheCopy` receives each temporary URI.
  */
 export async function pickPhoto(source, deleteCacheCopy = deleteFile) {
-  const isCamera = source === 'camera';
   // The system's library picker needs no permission.
-  if (isCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { status: 'denied' };
-  }
-  const { canceled, assets } = isCamera
-    ? await ImagePicker.launchCameraAsync(PICKER_OPTIONS)
-    : await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
+  const { isDenied, canceled, assets } =
+    source === 'camera'
+      ? await launchCamera()
+      : await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS);
+  if (isDenied) return { status: 'denied' };
   if (canceled) return { status: 'canceled' };
 
   const [{ uri }] = assets;

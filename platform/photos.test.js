@@ -13,6 +13,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///picked.heic' }] })),
 }));
 
@@ -56,6 +57,13 @@ test("deletes the picker's copy when decoding fails", async () => {
 });
 
 test('reports a denied camera permission', async () => {
+  expect(await pickPhoto('camera')).toEqual({ status: 'denied' });
+});
+
+test('reports a storage permission that is denied when the camera launches', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+
   expect(await pickPhoto('camera')).toEqual({ status: 'denied' });
 });
 

@@ -9,6 +9,7 @@ import { choosePlace, useLocationStore } from '../map/stores/locationStore.js';
 import { useMembershipStore } from '../memberships/stores/membershipStore.js';
 import { useRecentSearchStore } from '../museums/stores/recentSearchStore.js';
 import storageV1 from '../test/fixtures/storageV1.json';
+import { setFakeLocation } from '../test/support/fakeLocation.js';
 import { DENVER } from '../test/support/fixtures.js';
 import { advanceTime, pressControl, renderApp } from '../test/support/renderApp.js';
 import { useTripStore } from '../trips/stores/tripStore.js';
@@ -35,7 +36,7 @@ async function readStoredStates() {
 }
 
 describe('the version 1 fixture', () => {
-  test('opens whole and without a fault', async () => {
+  test('loads every field without a fault', async () => {
     await renderApp({ states: V1_STATES, location: { state: 'timedOut' } });
 
     expect(useStorageFaults.getState()).toEqual({});
@@ -74,6 +75,8 @@ describe('Delete all my data', () => {
 
   test('leaves nothing personal in storage, even after the clock advances', async () => {
     await openSettings();
+    // A new fix is new data; the one that is still in memory must not be stored again.
+    setFakeLocation({ state: 'timedOut' });
 
     await pressControl('Delete all my data');
     await advanceTime(120_000);
@@ -141,7 +144,7 @@ describe('Delete all my data', () => {
     await pressControl('Delete all my data');
 
     expect(confirmAction.mock.lastCall[0].message).toMatch(
-      'Your saved records and temporary backup files may still be on this phone.',
+      'Your saved records and temporary files may still be on this phone.',
     );
     expect(screen.queryByText(/All your data was deleted|Undo/)).toBeNull();
   });
@@ -168,6 +171,18 @@ describe('storage faults', () => {
     expect(
       screen.getByRole('button', { name: "Your cards and lists couldn't be read" }),
     ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['unreadable', '{'],
+    ['from a newer version', '{"version":99,"state":{}}'],
+  ])('card photos are kept while the memberships are %s', async (_description, memberships) => {
+    const files = createFakeFiles(new Map([['card-photos/front.jpg', '/9j/']]));
+
+    await renderApp({ tab: 'Card', states: { memberships }, services: { files } });
+    await advanceTime(60_000);
+
+    expect(await files.listFileNames('card-photos')).toEqual(['front.jpg']);
   });
 
   test('starting over archives the unreadable text and clears the banner', async () => {

@@ -1,5 +1,6 @@
 import { useExclusiveAction } from '../../common/hooks/useExclusiveAction.js';
 import { useServices } from '../../common/hooks/useServices.js';
+import { formatList } from '../../common/rules/formatList.js';
 import { queryClient } from '../../common/services/apiClient.js';
 import { navigationRef } from '../../common/services/navigation.js';
 import { eraseStores } from '../../common/services/persistence.js';
@@ -8,7 +9,6 @@ import { PERSONAL_INTENT_DIRECTORY } from '../../intents/rules/intentPaths.js';
 import { choosePlace } from '../../map/stores/locationStore.js';
 import { CARD_PHOTO_DIRECTORY } from '../../memberships/services/cardPhotos.js';
 import { WALLET_PASS_DIRECTORY } from '../../memberships/services/walletPass.js';
-import { joinLabels } from '../rules/storageFaults.js';
 
 const CONFIRMATION = {
   title: 'Delete all your data?',
@@ -33,7 +33,7 @@ async function deletePersonalData({ files, fileTransfer }) {
     ['saved records', eraseRecords],
     ['card photos', () => files.deleteDirectory(CARD_PHOTO_DIRECTORY)],
     ['pass files', () => files.deleteDirectory(WALLET_PASS_DIRECTORY)],
-    ['temporary backup files', () => fileTransfer.deleteCachedFiles()],
+    ['temporary files', () => fileTransfer.deleteCachedFiles()],
   ];
   const failedLabels = [];
   for (const [label, runStep] of steps) await runStep().catch(() => failedLabels.push(label));
@@ -44,7 +44,7 @@ async function deletePersonalData({ files, fileTransfer }) {
 function createRetryPrompt(failedLabels) {
   return {
     title: "Some data wasn't deleted",
-    message: `Your ${joinLabels(failedLabels)} may still be on this phone. Removing the app deletes everything it has stored.`,
+    message: `Your ${formatList(failedLabels)} may still be on this phone. Removing the app deletes everything it has stored.`,
     confirmLabel: 'Try again',
     cancelLabel: 'Not now',
   };

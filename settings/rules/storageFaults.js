@@ -1,3 +1,5 @@
+import { formatList } from '../../common/rules/formatList.js';
+
 const STORE_LABELS = {
   memberships: 'cards',
   visits: 'lists',
@@ -26,15 +28,9 @@ const FAULT_TEXTS = {
   },
 };
 
-/** Returns "cards", "cards and lists" or "cards, lists and trips". */
-export function joinLabels(labels) {
-  if (labels.length < 2) return labels.join('');
-  return `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)}`;
-}
-
 export function describeStores(storeNames) {
   const labels = storeNames.map((storeName) => STORE_LABELS[storeName] ?? DEFAULT_STORE_LABEL);
-  return joinLabels([...new Set(labels)].sort());
+  return formatList([...new Set(labels)].sort());
 }
 
 /** Returns one `{ fault, subject, title, message }` per kind of fault in `faultsByStoreName`. */
