@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { navigationRef } from '../common/services/navigation.js';
 import { useDatasetStore } from '../museums/stores/datasetStore.js';
 import { useSettingsStore } from '../settings/stores/settingsStore.js';
@@ -19,7 +20,12 @@ import {
 import { useMembershipStore } from './stores/membershipStore.js';
 
 const FIRST_RUN_STATES = { settings: { hasCompletedFirstRun: false } };
-const MILWAUKEE_PLACE = { label: 'Milwaukee, WI 53202', kind: 'postalCode', ...MILWAUKEE };
+const MILWAUKEE_PLACE = {
+  label: 'Milwaukee, WI 53202',
+  kind: 'postalCode',
+  isUnambiguous: true,
+  ...MILWAUKEE,
+};
 
 const getMemberships = () => useMembershipStore.getState().memberships;
 
@@ -130,6 +136,18 @@ test('shows every error and keeps the typed text', async () => {
   expect(screen.getByLabelText('Member number')).toHaveDisplayValue('7'.repeat(41));
 });
 
+test('announces the errors to a screen reader', async () => {
+  await renderForm();
+  await fillForm();
+  await enterText('Member number', '');
+
+  await pressControl('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Enter your member number.'],
+  ]);
+});
+
 test('creates one membership from a double tap on Save', async () => {
   await renderForm();
   await fillForm();
@@ -176,6 +194,17 @@ test('geocodes a town and residence saved offline once the connection returns', 
     ...MILWAUKEE,
   });
   expect(getMemberships()).toMatchObject([{ homeLat: 43.04, homeLocationPrecision: 'city' }]);
+});
+
+test("drops the residence's coordinates when its text is edited", async () => {
+  const residence = { label: 'Milwaukee, WI', ...MILWAUKEE };
+  await renderForm({ isOnline: false, states: { settings: { residence } } });
+  await fillForm({ program: 'ASTC' });
+  await enterText(/^Your home ZIP code/, 'Denver CO');
+
+  await pressControl('Save');
+
+  expect(useSettingsStore.getState().residence).toEqual({ label: 'Denver CO' });
 });
 
 test('retries a failed background geocode after a minute', async () => {

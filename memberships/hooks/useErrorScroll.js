@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 /**
  * Scrolls a form to its topmost invalid field. `contentRef` goes on the view that holds the fields,
@@ -18,6 +19,9 @@ export function useErrorScroll() {
   }
 
   function scrollToFirstError(errors) {
+    // iOS has no live regions, so VoiceOver would give no sign that the form was refused.
+    const messages = Object.values(errors).map(({ message }) => message);
+    AccessibilityInfo.announceForAccessibility(messages.join(' '));
     const views = Object.keys(errors).map((name) => viewsByFieldNameRef.current.get(name));
     Promise.all(views.map(measureOffset)).then((offsets) =>
       scrollViewRef.current?.scrollTo({ y: Math.min(...offsets) }),

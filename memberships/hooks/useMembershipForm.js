@@ -44,7 +44,7 @@ export function useMembershipForm({ membership, isRenewal, onInvalid }) {
     upsertMembership(membershipId, getMembershipFields(values), new Date());
     updateSettings(getSettingsChanges(values));
     if (!(await saveStore(useMembershipStore))) {
-      showToast("Your membership couldn't be saved on this phone. Free some space and try again.");
+      showToast("Your membership isn't saved yet. Tap the notice above to see why.");
       return;
     }
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);

@@ -31,7 +31,7 @@ export function usePendingGeocodes() {
       queryKey: ['pendingGeocode', text],
       queryFn: async ({ signal }) => ({
         text,
-        place: findUnambiguousPlace(text, await fetchPlaces(text, signal)),
+        place: findUnambiguousPlace(await fetchPlaces(text, signal)),
       }),
       enabled: isOnline,
       staleTime: Infinity,

@@ -1,32 +1,14 @@
-import { normalizeText } from '../../common/rules/text.js';
 import { isLocality } from '../../map/rules/placeSchema.js';
 
 /** A locality is `{ label, lat?, lon? }`; it is unresolved until it has coordinates. */
 export const EMPTY_LOCALITY = { label: '' };
 
-// The geocoder corrects up to two characters, so it can answer "Philadelphia OH" with the one in PA.
-const MAX_CORRECTED_LENGTH = 2;
-
-function isNamedByText(place, text) {
-  if (place.kind === 'postalCode') return true;
-
-  const [townName, regionCode] = place.label.split(', ').map(normalizeText);
-  const segments = ` ${normalizeText(text)} `.split(` ${townName} `);
-  if (segments.length === 1) return false;
-
-  const qualifier = segments.at(-1).replaceAll(' ', '');
-  return qualifier === '' || qualifier === regionCode || qualifier.length > MAX_CORRECTED_LENGTH;
-}
-
 /**
- * Returns the one of `places`, the geocoder's results for `text`, that `text` certainly means.
- * Returns undefined for a shared name, a misspelling, a prefix or a possible state or province,
- * since a guessed origin could report an excluded museum as covered.
+ * Returns the town or postal code that the geocoder marks as the only reading of its query, or
+ * undefined. A guessed origin could report an excluded museum as covered.
  */
-export function findUnambiguousPlace(text, places) {
-  if (!places.every(isLocality)) return undefined;
-  const namedPlaces = places.filter((place) => isNamedByText(place, text));
-  return namedPlaces.length === 1 && namedPlaces[0] === places[0] ? places[0] : undefined;
+export function findUnambiguousPlace(places) {
+  return places.find((place) => place.isUnambiguous && isLocality(place));
 }
 
 export function convertPlaceToLocality({ label, lat, lon }) {
