@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../../common/components/Banner.js';
 import { Button } from '../../common/components/Button.js';
 import { Text } from '../../common/components/Text.js';
@@ -26,10 +26,24 @@ const RETRYABLE_BANNERS = {
     title: 'Check your wallet app for the pass',
     message: "If it isn't there, try again and choose a wallet app.",
   },
+  invalid: {
+    ...FAILURE_BANNER,
+    title: 'A card detail is too long for a pass',
+    message: 'Shorten it in “Edit membership”, then try again.',
+  },
   unavailable: { ...FAILURE_BANNER, title: "Passes can't be made right now" },
   unsupported: { ...FAILURE_BANNER, title: "This device can't add passes" },
   rejected: { ...FAILURE_BANNER, title: "Your wallet couldn't open the pass" },
 };
+
+/** Scrolls at large text sizes, where it would otherwise push the button off the screen. */
+function OutcomeBanner(bannerProps) {
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.outcome}>
+      <Banner {...bannerProps} />
+    </ScrollView>
+  );
+}
 
 /** The button that sends the pass request, with the outcome of the last attempt. */
 export function PassConfirmation({ membership, passMuseums, isLocating }) {
@@ -40,7 +54,7 @@ export function PassConfirmation({ membership, passMuseums, isLocating }) {
   if (FINAL_BANNERS[outcome]) {
     return (
       <>
-        <Banner {...FINAL_BANNERS[outcome]} />
+        <OutcomeBanner {...FINAL_BANNERS[outcome]} />
         <Button label="Done" onPress={() => navigation.goBack()} />
       </>
     );
@@ -50,7 +64,7 @@ export function PassConfirmation({ membership, passMuseums, isLocating }) {
   return (
     <>
       {banner ? (
-        <Banner {...banner} />
+        <OutcomeBanner {...banner} />
       ) : (
         <Text variant="secondary" style={styles.disclosure}>
           {"Sends the details above to Rotunda's server."}
@@ -68,5 +82,6 @@ export function PassConfirmation({ membership, passMuseums, isLocating }) {
 }
 
 const styles = StyleSheet.create({
+  outcome: { flexGrow: 0 },
   disclosure: { textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { z } from 'zod';
 import { useExclusiveAction } from '../../common/hooks/useExclusiveAction.js';
 import { useServices } from '../../common/hooks/useServices.js';
 import { describeRequestError } from '../../common/rules/requestErrors.js';
@@ -11,7 +12,8 @@ const SERVICE_UNAVAILABLE_STATUS = 503;
 
 /**
  * Requests a signed pass and hands it to the wallet. `outcome` is a result of the `addPassToWallet`
- * service, `unavailable` if the backend cannot sign, or `rejected` if the wallet refuses the file.
+ * service, `invalid` if a stored field exceeds its limit in `cardSchema`, `unavailable` if the
+ * backend cannot sign, or `rejected` if the wallet refuses the file.
  */
 export function useAddToWallet(membership, passMuseums) {
   const { addPassToWallet } = useServices();
@@ -38,7 +40,8 @@ export function useAddToWallet(membership, passMuseums) {
       setOutcome(await addPassToWallet(passBytes).catch(() => 'rejected'));
     } catch (error) {
       if (signal.aborted) return;
-      if (error.response?.status === SERVICE_UNAVAILABLE_STATUS) setOutcome('unavailable');
+      if (error instanceof z.ZodError) setOutcome('invalid');
+      else if (error.response?.status === SERVICE_UNAVAILABLE_STATUS) setOutcome('unavailable');
       else showRetryToast(describeRequestError(error, 'The pass service'), retryRequest);
     }
   });

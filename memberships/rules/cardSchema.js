@@ -1,5 +1,5 @@
 import { z } from 'zod';
-
+import { pointSchema } from '../../common/rules/pointSchema.js';
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
 import { countCharacters } from '../../common/rules/text.js';
 
@@ -13,6 +13,7 @@ function createTextSchema(maxLength, requiredMessage) {
     .refine((text) => countCharacters(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
+/** The input rules of a card, for both the membership form and `POST /pass`. */
 export const cardSchema = z.object({
   programs: z
     .array(z.enum(PROGRAM_CODES, 'Choose a program from the list.'), 'Choose at least one program.')
@@ -26,8 +27,7 @@ export const cardSchema = z.object({
 const passMuseumSchema = z.object({
   name: createTextSchema(200, 'A museum needs a name.'),
   city: createTextSchema(120, 'A museum needs a city.'),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  ...pointSchema.shape,
   needsConfirmation: z.boolean().optional(),
 });
 

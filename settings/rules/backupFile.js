@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { membershipSchema, photoFileNameSchema } from '../../memberships/rules/membershipSchema.js';
 import { tripSchema } from '../../trips/rules/tripSchema.js';
-import { visitLogSchema } from '../../visits/rules/visitSchema.js';
+import { listEntrySchema, visitSchema } from '../../visits/rules/visitSchema.js';
 import { listPhotoFileNames, renamePhotos } from './membershipMerge.js';
 import { settingsSchema } from './settingsSchema.js';
 
@@ -35,13 +35,24 @@ export const backupPhotoSchema = z.object({
   jpegBase64: z.string().refine(isJpegBase64, 'Expected a JPEG in base64'),
 });
 
+// The stores accept only UTC, because they order timestamps as strings.
+const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString())
+  .pipe(z.iso.datetime());
+
 const backupSchema = headerSchema
   .extend({
-    exportedAt: z.iso.datetime(),
+    exportedAt: timestampSchema,
     ...settingsSchema.pick({ units: true, residence: true }).shape,
-    memberships: z.array(membershipSchema).refine(hasUniqueIds, 'Expected unique ids'),
-    ...visitLogSchema.shape,
-    trips: z.array(tripSchema),
+    memberships: z
+      .array(membershipSchema.extend({ createdAt: timestampSchema }))
+      .refine(hasUniqueIds, 'Expected unique ids'),
+    listEntries: z.array(listEntrySchema.extend({ addedAt: timestampSchema })),
+    visits: z.array(visitSchema.extend({ checkedInAt: timestampSchema })),
+    trips: z.array(
+      tripSchema.extend({ createdAt: timestampSchema, departureAt: timestampSchema.optional() }),
+    ),
     photos: z.array(backupPhotoSchema),
   })
   .refine(hasEveryPhoto, 'Expected an entry in photos for each file name in memberships');

@@ -1,3 +1,4 @@
+import backupV1 from '../../test/fixtures/backupV1.json';
 import { createBackup, createPhoto, createRecords } from '../../test/support/backupFixtures.js';
 import { createMembership, NOW } from '../../test/support/fixtures.js';
 import { createVisit } from '../../test/support/visitFixtures.js';
@@ -15,6 +16,15 @@ test('reads a file saved with a byte order mark, indentation and CRLF', () => {
   const text = `\uFEFF${JSON.stringify(createBackup(), null, 2).replaceAll('\n', '\r\n')}\r\n`;
 
   expect(parseBackup(text)).toEqual({ status: 'valid', backup: createBackup() });
+});
+
+test('converts every timestamp that has a UTC offset to UTC', () => {
+  const replaceTimestamps = (timestamp) =>
+    JSON.stringify(backupV1).replace(/[\d-]{10}T[\d:.]+Z/g, timestamp);
+
+  const { backup } = parseBackup(replaceTimestamps('2027-01-05T20:30:00-06:00'));
+
+  expect(backup).toEqual(JSON.parse(replaceTimestamps('2027-01-06T02:30:00.000Z')));
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pointSchema } from '../../common/rules/pointSchema.js';
 
 /** A residence typed offline has only a `label` until it is geocoded. */
-export const residenceSchema = pointSchema.partial().extend({ label: z.string().min(1) });
+const residenceSchema = pointSchema.partial().extend({ label: z.string().min(1) });
 
 export const settingsSchema = z.object({
   units: z.enum(['km', 'mi']),
