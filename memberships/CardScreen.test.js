@@ -1,6 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createFakeFiles } from '../dev/fakes/fakeFiles.js';
-import { CHICAGO, createMembership, createMuseum, moveNorth } from '../test/support/fixtures.js';
+import {
+  ASTC_EXCLUSION,
+  CHICAGO,
+  createMembership,
+  createMuseum,
+  moveNorth,
+} from '../test/support/fixtures.js';
 import {
   advanceTime,
   backend,
@@ -99,6 +105,27 @@ describe('desk', () => {
     expect(screen.getByText(/Foothills Museum, visiting through the NARM/)).toBeOnTheScreen();
   });
 
+  test('offers nearby museums but selects none from an approximate position', async () => {
+    await renderCard({ location: { ...CHICAGO, accuracyM: 3000 } });
+
+    await pressControl('Show at desk');
+
+    expect(screen.getByRole('radio', { name: 'Lakeside Gallery' })).not.toBeChecked();
+    expect(screen.getByText('Ask at the desk')).toBeOnTheScreen();
+  });
+
+  test('links to the residence when coverage depends on it', async () => {
+    await renderCard({
+      museums: [createMuseum({ programs: ['ASTC'], exclusions: [ASTC_EXCLUSION] })],
+      memberships: [createMembership({ programs: ['ASTC'] })],
+    });
+    await pressControl('Show at desk');
+
+    await pressControl('Add your home ZIP code or town');
+
+    expect(screen.getByLabelText('Home ZIP code or town')).toBeOnTheScreen();
+  });
+
   test('restores the brightness on backgrounding and on close', async () => {
     const { setFullBrightness } = await renderCard();
 
@@ -165,6 +192,14 @@ describe('Wallet pass', () => {
 
     expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Create pass' })).toBeDisabled();
+  });
+
+  test('loads a card that exceeds an input limit and explains its refusal', async () => {
+    await openPassPreview({ memberships: [createMembership({ homeMuseumName: 'x'.repeat(121) })] });
+
+    await pressControl('Create pass');
+
+    expect(screen.getByText('A card detail is too long for a pass')).toBeOnTheScreen();
   });
 
   test('explains a 503 response', async () => {

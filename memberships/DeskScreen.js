@@ -31,7 +31,7 @@ function CheckInButton({ museum }) {
 export function DeskScreen({ route: { params = {} } }) {
   const units = useUnits();
   const coverageContext = useCoverageContext();
-  const { museum, nearbyMuseums, selectMuseumId } = useDeskMuseum(params.museumId);
+  const { museum, nearbyMuseums, selectedId, selectMuseumId } = useDeskMuseum(params.museumId);
   useDeskDisplay();
 
   const query = { ...coverageContext, museum };
@@ -45,7 +45,7 @@ export function DeskScreen({ route: { params = {} } }) {
       {!params.museumId && (
         <DeskMuseumPicker
           museums={nearbyMuseums}
-          selectedId={museum?.id}
+          selectedId={selectedId}
           onSelect={selectMuseumId}
         />
       )}

@@ -17,8 +17,8 @@ export function CreditsScreen() {
       <Banner
         tone="info"
         icon="information-circle-outline"
-        title="The built-in museum list is partial"
-        message="An AI model wrote its records and checked them against the sources below. No museum has confirmed its record."
+        title="Museum facts are model-labelled"
+        message="An AI model wrote them and checked most against these sources. No museum has confirmed them, and the list is partial."
       />
       {CREDIT_SECTIONS.map(({ title, footnote, credits }) => (
         <SettingsSection key={title} title={title} footnote={footnote}>

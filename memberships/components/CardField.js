@@ -3,15 +3,18 @@ import { Text } from '../../common/components/Text.js';
 import { colors, membershipCardColors } from '../../common/theme.js';
 import { getMemberNumberStyle } from '../rules/cardAppearance.js';
 
-/** A captioned value printed on a card. */
-export function CardField({ label, value, isTrailing, valueStyle }) {
+// Twice the body size. A larger number would wrap in the middle of its digits.
+const MAX_NUMBER_FONT_SIZE = 32;
+
+/** A captioned value printed on a card. Other props go to the value's `Text`. */
+export function CardField({ label, value, isTrailing, valueStyle, ...valueProps }) {
   const alignment = isTrailing && styles.trailingText;
   return (
     <View accessible style={[styles.field, isTrailing && styles.trailingField]}>
       <Text variant="badge" color={membershipCardColors.label} style={[styles.label, alignment]}>
         {label}
       </Text>
-      <Text variant="rowTitle" color={colors.text} style={[alignment, valueStyle]}>
+      <Text variant="rowTitle" color={colors.text} style={[alignment, valueStyle]} {...valueProps}>
         {value}
       </Text>
     </View>
@@ -19,11 +22,13 @@ export function CardField({ label, value, isTrailing, valueStyle }) {
 }
 
 export function MemberNumberField({ memberNumber }) {
+  const sizeStyle = getMemberNumberStyle(memberNumber);
   return (
     <CardField
       label="Member number"
       value={memberNumber}
-      valueStyle={[styles.memberNumber, getMemberNumberStyle(memberNumber)]}
+      valueStyle={[styles.memberNumber, sizeStyle]}
+      maxFontSizeMultiplier={MAX_NUMBER_FONT_SIZE / sizeStyle.fontSize}
     />
   );
 }

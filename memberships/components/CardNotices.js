@@ -37,7 +37,7 @@ export function ExpiryNotice({ membership }) {
 
 function UnresolvedPlaceNotice({ text, action }) {
   const nextStep = useIsOnline()
-    ? 'Choose it from the suggestions.'
+    ? 'Choose the place you mean.'
     : "It will be looked up when you're back online.";
   return (
     <Banner

@@ -6,10 +6,25 @@ import { spacing } from '../../common/theme.js';
 import { useLocationStatus } from '../../map/hooks/useLocation.js';
 import { refreshLocation } from '../../map/stores/locationStore.js';
 
-function MuseumLookupPills() {
+const NO_MUSEUM_OPTION = { id: null, name: 'Somewhere else' };
+
+/** Switches between the `museums` around the device. `onSelect` receives an id, or null for none. */
+export function DeskMuseumPicker({ museums, selectedId, onSelect }) {
   const locationStatus = useLocationStatus();
+  const options = museums.length > 0 ? [...museums, NO_MUSEUM_OPTION] : [];
   return (
-    <>
+    <PillRow style={styles.row}>
+      {options.map(({ id, name }) => (
+        <Pill
+          key={id}
+          role="radio"
+          label={name}
+          icon={id === selectedId ? 'location' : 'location-outline'}
+          isSelected={id === selectedId}
+          style={styles.pill}
+          onPress={() => onSelect(id)}
+        />
+      ))}
       {locationStatus === 'notAsked' && (
         <Pill
           icon="navigate"
@@ -17,30 +32,8 @@ function MuseumLookupPills() {
           onPress={() => refreshLocation({ shouldAsk: true, isPrecise: true })}
         />
       )}
-      <Pill icon="search" label="Find the museum I'm at" onPress={() => openTab('Search')} />
-    </>
-  );
-}
-
-/** Switches between the `museums` around the device. `onSelect` receives an id, or null for none. */
-export function DeskMuseumPicker({ museums, selectedId = null, onSelect }) {
-  const options = [...museums, { id: null, name: 'Somewhere else' }];
-  return (
-    <PillRow style={styles.row}>
-      {museums.length === 0 ? (
-        <MuseumLookupPills />
-      ) : (
-        options.map(({ id, name }) => (
-          <Pill
-            key={id}
-            role="radio"
-            label={name}
-            icon={id === selectedId ? 'location' : 'location-outline'}
-            isSelected={id === selectedId}
-            style={styles.pill}
-            onPress={() => onSelect(id)}
-          />
-        ))
+      {!selectedId && (
+        <Pill icon="search" label="Find the museum I'm at" onPress={() => openTab('Search')} />
       )}
     </PillRow>
   );

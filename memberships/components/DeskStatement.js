@@ -4,8 +4,10 @@ import { Button } from '../../common/components/Button.js';
 import { Icon } from '../../common/components/Icon.js';
 import { Panel } from '../../common/components/Panel.js';
 import { Text } from '../../common/components/Text.js';
+import { TextButton } from '../../common/components/TextButton.js';
 import { PROGRAMS } from '../../common/rules/programs.js';
 import { colors, spacing, tones } from '../../common/theme.js';
+import { getMissingFieldLinks } from '../../museums/rules/coveragePanel.js';
 import { COVERAGE_BADGES } from '../rules/coverageBadges.js';
 
 const NO_MUSEUM_HEADING = { label: 'Ask at the desk', icon: 'chatbubble-ellipses', tone: 'info' };
@@ -13,7 +15,7 @@ const NO_MUSEUM_HEADING = { label: 'Ask at the desk', icon: 'chatbubble-ellipses
 /** Shows a result of `createDeskStatement` in type that staff can read across a desk. */
 export function DeskStatement({ statement, museum, membershipId }) {
   const navigation = useNavigation();
-  const { status, program, staffSentence, reason } = statement;
+  const { status, program, restrictions, staffSentence, reason } = statement;
   const { label, icon, tone } = COVERAGE_BADGES[status] ?? NO_MUSEUM_HEADING;
   const { foreground, background, border } = tones[tone];
   return (
@@ -38,6 +40,13 @@ export function DeskStatement({ statement, museum, membershipId }) {
       ) : null}
       {program ? <Text variant="secondary">{PROGRAMS[program].name}</Text> : null}
       {reason ? <Text>{reason}</Text> : null}
+      {getMissingFieldLinks({ membershipId, restrictions }).map((link) => (
+        <TextButton
+          key={link.label}
+          label={link.label}
+          onPress={() => navigation.navigate(...link.route)}
+        />
+      ))}
       {status === 'expired' && (
         <Button
           label="Renew"

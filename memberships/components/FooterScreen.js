@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { gap: spacing.card, padding: spacing.gutter },
   footer: {
+    maxHeight: '50%',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,

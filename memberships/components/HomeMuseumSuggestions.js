@@ -52,6 +52,12 @@ export function HomeMuseumMatch({ museumId, typedName, onReject }) {
 }
 
 const styles = StyleSheet.create({
-  match: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -spacing.sm },
-  locality: { flex: 1 },
+  match: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    marginVertical: -spacing.sm,
+  },
+  locality: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../common/components/Banner.js';
 import { Field } from '../../common/components/Field.js';
 import { Pill } from '../../common/components/Pill.js';
+import { formatList } from '../../common/rules/formatList.js';
 import { PROGRAM_CODES, PROGRAMS } from '../../common/rules/programs.js';
 import { spacing } from '../../common/theme.js';
 import { useMuseum } from '../../museums/hooks/useMuseums.js';
@@ -12,10 +13,10 @@ import { toggleProgram } from '../rules/membershipForm.js';
 function ProgramSuggestion({ selectedPrograms, onAccept }) {
   const homeMuseum = useMuseum(useWatch({ name: 'homeMuseum' })?.id);
   const programs = homeMuseum?.programs ?? [];
-  if (programs.length === 0 || programs.some((code) => selectedPrograms.includes(code)))
-    return null;
+  const hasSelection = programs.some((program) => selectedPrograms.includes(program));
+  if (programs.length === 0 || hasSelection) return null;
 
-  const programList = programs.join(' and ');
+  const programList = formatList(programs);
   return (
     <Banner
       tone="info"

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { formatList } from '../../common/rules/formatList.js';
 import { LocalityField } from './LocalityField.js';
 
 /** `programs` are the selected programs that measure from the residence. */
@@ -7,7 +8,7 @@ export function ResidenceField({ programs }) {
   return (
     <LocalityField
       label="Your home ZIP code or town (optional)"
-      hint={`${programs.join(' and ')} can exclude places close to where you live. Without this, Rotunda asks you to confirm with each one.`}
+      hint={`${formatList(programs)} can exclude places close to where you live. Without this, Rotunda asks you to confirm with each one.`}
       error={fieldState.error?.message}
       value={field.value}
       onChange={field.onChange}

@@ -2,22 +2,27 @@ import { useEffect, useMemo, useState } from 'react';
 import { useDevicePosition } from '../../map/hooks/useLocation.js';
 import { refreshLocation } from '../../map/stores/locationStore.js';
 import { useMuseum, useMuseums } from '../../museums/hooks/useMuseums.js';
+import { decideCheckIn } from '../../visits/rules/checkIn.js';
 import { findDeskMuseums } from '../rules/desk.js';
 
 /**
- * Returns the museum with `museumId` or, without it, the nearest of the `nearbyMuseums` around the
- * device. `selectMuseumId` overrides that choice; null selects no museum.
+ * Returns the museum with `museumId` or, without it, the one that a check-in would accept.
+ * `selectMuseumId` overrides that choice with one of `nearbyMuseums`, or with null for none.
  */
 export function useDeskMuseum(museumId) {
   const museums = useMuseums();
   const position = useDevicePosition();
-  const [selectedId, selectMuseumId] = useState(undefined);
+  const [chosenId, selectMuseumId] = useState(undefined);
   const nearbyMuseums = useMemo(() => findDeskMuseums(museums, position), [museums, position]);
-  const nearbyId = selectedId === undefined ? nearbyMuseums[0]?.id : selectedId;
+  const detectedId = useMemo(
+    () => (position ? decideCheckIn({ museums: nearbyMuseums, position }).museum?.id : undefined),
+    [nearbyMuseums, position],
+  );
+  const selectedId = chosenId === undefined ? detectedId : chosenId;
 
   useEffect(() => {
     if (!museumId) refreshLocation({ isPrecise: true });
   }, [museumId]);
 
-  return { museum: useMuseum(museumId ?? nearbyId), nearbyMuseums, selectMuseumId };
+  return { museum: useMuseum(museumId ?? selectedId), nearbyMuseums, selectedId, selectMuseumId };
 }

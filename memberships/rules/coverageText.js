@@ -1,4 +1,5 @@
 import { convertKmToUnits, formatDate, formatDistance } from '../../common/rules/format.js';
+import { formatList } from '../../common/rules/formatList.js';
 
 const ORIGIN_PHRASES = {
   homeMuseum: { members: 'members of museums', subject: 'Your home museum is' },
@@ -36,7 +37,7 @@ export function describeCoverage({ coverage, museum, memberships, units }) {
   const { status, program, membershipId, restrictions } = coverage;
   if (status === 'unknown') return "Add your membership to see whether it's honoured here.";
   if (status === 'notCovered') {
-    return `This museum honours ${museum.programs.join(' and ')} cards, and you haven't added one.`;
+    return `This museum honours ${formatList(museum.programs)} cards, and you haven't added one.`;
   }
 
   const membership = memberships.find(({ id }) => id === membershipId);

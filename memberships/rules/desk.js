@@ -1,20 +1,25 @@
 import { formatDate } from '../../common/rules/format.js';
-import { sortMuseumsByDistance } from '../../museums/rules/lookup.js';
+import { formatList } from '../../common/rules/formatList.js';
+import { findNearestMuseums } from '../../museums/rules/lookup.js';
 import { CHECK_IN_RADIUS_M } from '../../visits/rules/checkIn.js';
 import { getCoverage, isCoveredStatus, isMembershipExpired } from './coverage.js';
 import { describeCoverage } from './coverageText.js';
 import { selectMembership } from './expiry.js';
 import { isResidenceProgram } from './residencePrograms.js';
 
-const DESK_RADIUS_KM = CHECK_IN_RADIUS_M / 1000;
+const METERS_PER_KM = 1000;
+const MAX_DESK_MUSEUM_COUNT = 10;
 
-/** Returns the museums that a member at `position` may be standing in, nearest first. */
+/** Returns the museums that a member at `position`, within its accuracy, may be in; nearest first. */
 export function findDeskMuseums(museums, position) {
   if (!position) return [];
-  return sortMuseumsByDistance(museums, position)
-    .filter(({ distanceKm }) => distanceKm <= DESK_RADIUS_KM)
-    .map(({ museum }) => museum)
-    .filter(({ locationPrecision }) => locationPrecision !== 'city');
+  const radiusKm = (CHECK_IN_RADIUS_M + (position.accuracyM ?? 0)) / METERS_PER_KM;
+  return findNearestMuseums(museums, position, {
+    limit: MAX_DESK_MUSEUM_COUNT,
+    predicate: ({ locationPrecision }) => locationPrecision !== 'city',
+  })
+    .filter(({ distanceKm }) => distanceKm <= radiusKm)
+    .map(({ museum }) => museum);
 }
 
 /** Returns the membership that best covers `museum`; `preferredId` wins a tie or if none covers it. */
@@ -30,11 +35,12 @@ export function selectDeskMembership({ museum, memberships, preferredId, residen
 }
 
 function createReciprocalStatement(museum, coverage, introduction, reason) {
-  const { status, program } = coverage;
+  const { status, program, restrictions } = coverage;
   const isCertain = status === 'covered';
   return {
     status,
     program,
+    restrictions,
     staffSentence: isCertain
       ? `${introduction}, visiting through the ${program} reciprocal program.`
       : `${introduction}. Is my card honoured here through ${program}?`,
@@ -46,15 +52,15 @@ function createReciprocalStatement(museum, coverage, introduction, reason) {
 
 /**
  * Returns what the desk shows for `membership` at the optional `museum`: `{ status?, program?,
- * staffSentence?, reason?, benefitText?, needsProofOfResidence? }`. A card that is expired,
- * excluded or not covered has a `reason` and no `staffSentence`.
+ * restrictions?, staffSentence?, reason?, benefitText?, needsProofOfResidence? }`. A card that is
+ * expired, excluded or not covered has a `reason` and no `staffSentence`.
  */
 export function createDeskStatement({ museum, membership, residence, now, units }) {
   if (isMembershipExpired(membership, now)) {
     return { status: 'expired', reason: `This card expired on ${formatDate(membership.expiry)}.` };
   }
   const introduction = `I'm a member of ${membership.homeMuseumName}`;
-  const programList = membership.programs.join(' or ');
+  const programList = formatList(membership.programs, 'or');
   if (!museum) return { staffSentence: `${introduction}. Do you honour ${programList} cards?` };
 
   const memberships = [membership];

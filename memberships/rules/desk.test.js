@@ -41,6 +41,12 @@ test('finds building-precision museums within 500 m, nearest first', () => {
   expect(findDeskMuseums(museums, CHICAGO).map(({ id }) => id)).toEqual(['first', 'second']);
 });
 
+test('widens the radius by the accuracy of the position', () => {
+  const museums = [createMuseum(moveNorth(CHICAGO, 2))];
+
+  expect(findDeskMuseums(museums, { ...CHICAGO, accuracyM: 3000 })).toEqual(museums);
+});
+
 test('replaces the preferred membership with one that covers the museum', () => {
   expect(selectMembershipId(createMuseum(), 'science')).toBe('art');
 });

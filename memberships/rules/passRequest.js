@@ -1,17 +1,16 @@
-import { sortMuseumsByDistance } from '../../museums/rules/lookup.js';
+import { findNearestMuseums } from '../../museums/rules/lookup.js';
 import { MAX_PASS_MUSEUM_COUNT, passRequestSchema } from './cardSchema.js';
 import { getCoverage, isCoveredStatus } from './coverage.js';
 
 /** Returns `{ museum, distanceKm, status }` for the nearest museums that `membership` covers. */
 export function findPassMuseums({ museums, membership, position, residence, now }) {
   if (!position) return [];
-  const passMuseums = [];
-  for (const { museum, distanceKm } of sortMuseumsByDistance(museums, position)) {
-    const { status } = getCoverage({ museum, memberships: [membership], residence, now });
-    if (isCoveredStatus(status)) passMuseums.push({ museum, distanceKm, status });
-    if (passMuseums.length === MAX_PASS_MUSEUM_COUNT) break;
-  }
-  return passMuseums;
+  const memberships = [membership];
+  const getStatus = (museum) => getCoverage({ museum, memberships, residence, now }).status;
+  return findNearestMuseums(museums, position, {
+    limit: MAX_PASS_MUSEUM_COUNT,
+    predicate: (museum) => isCoveredStatus(getStatus(museum)),
+  }).map(({ museum, distanceKm }) => ({ museum, distanceKm, status: getStatus(museum) }));
 }
 
 /** Returns the body of `POST /pass`. The schema strips every field that the pass does not show. */

@@ -1,7 +1,8 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { NOW } from '../support/fixtures.js';
-import { addCardPhoto, clickButton, pickExpiry } from '../support/membershipPreview.js';
+import { addCardPhoto, pickExpiry } from '../support/membershipPreview.js';
 import {
+  clickButton,
   expect,
   expectNoAccessibilityViolations,
   openApp,
@@ -44,7 +45,7 @@ test('of places saved offline, only the unambiguous one is geocoded', async ({ p
   await clickButton(page, 'Add membership');
   await page.getByLabel('Home museum').fill('Prairie Pottery House');
   await page.getByRole('checkbox', { name: 'ASTC' }).click();
-  await page.getByLabel('Your home ZIP code').fill('53202');
+  await page.getByLabel('Your home ZIP code').fill('Saint Louis MO');
   await fillCardDetails(page);
   await clickButton(page, 'Save');
   await expect(page.getByText("Enter your museum's town.")).toBeInViewport();

@@ -1,8 +1,16 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { createMembership, NOW } from '../support/fixtures.js';
 import { pressToast } from '../support/gestures.js';
-import { addCardPhoto, clickButton, pickExpiry } from '../support/membershipPreview.js';
-import { captureScreen, openApp, selectTab, setOffline, test } from '../support/preview.js';
+import { addCardPhoto, pickExpiry } from '../support/membershipPreview.js';
+import {
+  captureScreen,
+  clickButton,
+  enlargeText,
+  openApp,
+  selectTab,
+  setOffline,
+  test,
+} from '../support/preview.js';
 
 const AMERICAN_WRITERS_MUSEUM = { lat: 41.8855, lon: -87.6249 };
 const ADLER_PLANETARIUM = { lat: 41.8663, lon: -87.6068 };
@@ -142,4 +150,24 @@ test('wallet pass and desk without a location', async ({ page }) => {
   await clickButton(page, 'Close');
   await clickButton(page, 'Show at desk');
   await captureScreen(page, 'memberships-desk-no-location');
+});
+
+test('large text and an approximate position', async ({ page }) => {
+  await openCardTab(page, { location: { ...AMERICAN_WRITERS_MUSEUM, accuracyM: 3000 } });
+  await clickButton(page, 'Show at desk');
+  await captureScreen(page, 'memberships-desk-approximate');
+  await enlargeText(page);
+  await page.getByRole('radio', { name: 'American Writers Museum' }).click();
+  await captureScreen(page, 'memberships-large-text-desk');
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'memberships-large-text-card');
+  await clickButton(page, 'Add to Wallet');
+  await setOffline(page, true);
+  await captureScreen(page, 'memberships-large-text-pass');
+  await clickButton(page, 'Close');
+  await clickButton(page, /^Edit membership/);
+  await captureScreen(page, 'memberships-large-text-form');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Settings');
+  await captureScreen(page, 'settings-large-text');
 });

@@ -1,9 +1,8 @@
 import { createSampleStates } from '../../dev/sampleData.js';
 import { NOW } from '../support/fixtures.js';
-import { captureScreen, openApp, setOffline, test } from '../support/preview.js';
+import { captureScreen, clickButton, openApp, setOffline, test } from '../support/preview.js';
 import {
   BACKUP_FIXTURE_PATH,
-  clickButton,
   goBack,
   openSettings,
   pickBackupFile,
@@ -12,20 +11,20 @@ import {
 test('settings, backup, privacy, credits and deletion', async ({ page }) => {
   await openSettings(page, { states: createSampleStates(NOW) });
   await captureScreen(page, 'settings');
-  await clickButton(page, 'Update museum data');
+  await clickButton(page, /^Update museum data/);
   await page.getByText('You already have the latest data.').waitFor();
   await captureScreen(page, 'settings-up-to-date');
   await pickBackupFile(page, 'package.json');
   await captureScreen(page, 'settings-import-error');
   await pickBackupFile(page, BACKUP_FIXTURE_PATH, 'Choose another file');
   await captureScreen(page, 'settings-import-summary');
-  await clickButton(page, /^Import$/);
+  await clickButton(page, 'Import');
   await page.getByText('Backup imported').waitFor();
   await page.getByText('Backup imported').waitFor({ state: 'hidden' });
-  await clickButton(page, 'Privacy');
+  await clickButton(page, /^Privacy/);
   await captureScreen(page, 'settings-privacy');
   await goBack(page);
-  await clickButton(page, 'Data credits');
+  await clickButton(page, /^Data credits/);
   await captureScreen(page, 'settings-credits');
   await goBack(page);
   await page.getByText('not affiliated').scrollIntoViewIfNeeded();
@@ -44,12 +43,12 @@ test('stale data, a failed update and the residence', async ({ page }) => {
   await page.getByText('Retry').waitFor();
   await captureScreen(page, 'settings-update-error');
   await page.getByText('Retry').waitFor({ state: 'hidden' });
-  await clickButton(page, 'Where you live');
+  await clickButton(page, /^Where you live/);
   await page.getByLabel('Home ZIP code or town', { exact: true }).fill('Springfield');
   await page.getByRole('button', { name: 'Springfield' }).first().waitFor();
   await captureScreen(page, 'settings-residence');
-  await clickButton(page, /^Save$/);
-  await clickButton(page, 'Where you live');
+  await clickButton(page, 'Save');
+  await clickButton(page, /^Where you live/);
   await captureScreen(page, 'settings-residence-unresolved');
   await setOffline(page, true);
   await captureScreen(page, 'settings-residence-offline');
@@ -58,7 +57,7 @@ test('stale data, a failed update and the residence', async ({ page }) => {
 test('storage faults', async ({ page }) => {
   await openApp(page, { states: { visits: '{', trips: '{"version":99,"state":{}}' } });
   await captureScreen(page, 'settings-fault-banner');
-  await clickButton(page, /^Settings$/);
-  await clickButton(page, /^Your lists couldn't be read$/);
+  await clickButton(page, 'Settings');
+  await clickButton(page, "Your lists couldn't be read");
   await captureScreen(page, 'settings-fault-details');
 });

@@ -1,8 +1,5 @@
 import sharp from 'sharp';
-
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { clickButton, getButton } from './preview.js';
 
 export async function pickExpiry(page, isoDate) {
   await clickButton(page, /xpiry date,/);
@@ -30,5 +27,5 @@ export async function addCardPhoto(page, side) {
   await clickButton(page, `Library, ${side} of card`);
   const fileChooser = await fileChooserPromise;
   await fileChooser.setFiles({ name: `${side}.png`, mimeType: 'image/png', buffer });
-  await page.getByRole('button', { name: `Remove photo of the ${side}` }).waitFor();
+  await getButton(page, `Remove photo of the ${side}`).waitFor();
 }

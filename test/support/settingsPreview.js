@@ -1,14 +1,10 @@
-import { openApp } from './preview.js';
+import { clickButton, openApp } from './preview.js';
 
 export const BACKUP_FIXTURE_PATH = 'test/fixtures/backupV1.json';
 
-export function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 export async function openSettings(page, options) {
   await openApp(page, options);
-  await clickButton(page, /^Settings$/);
+  await clickButton(page, 'Settings');
 }
 
 export function goBack(page) {
@@ -19,7 +15,7 @@ export function goBack(page) {
 }
 
 /** `file` is a path, or Playwright's `{ name, mimeType, buffer }`. */
-export async function pickBackupFile(page, file, buttonName = 'Import a backup') {
+export async function pickBackupFile(page, file, buttonName = /^Import a backup/) {
   const fileChooserPromise = page.waitForEvent('filechooser');
   await clickButton(page, buttonName);
   await (await fileChooserPromise).setFiles(file);
