@@ -6,9 +6,17 @@ import { searchMuseums } from '../../museums/rules/search.js';
 import { createPhrase, removeStopWords, splitWords } from '../../museums/rules/searchTerms.js';
 
 const MAX_SEARCH_RESULT_COUNT = 10;
+// No museum has this id, so an action on it replies with `UNKNOWN_MUSEUM_REPLY`.
+const NO_MATCH_ENTITY = {
+  id: ':no-match',
+  name: 'A different museum',
+  locality: 'Not in this list',
+  address: '',
+  openStatus: '',
+};
 
 export const UNKNOWN_MUSEUM_REPLY =
-  "Rotunda doesn't list that museum. It may still honour your card, so check your program's directory.";
+  "Rotunda couldn't find that museum. Try its full name and town, or check your program's directory: it may still honour your card.";
 
 /** Returns the fields of a museum that Shortcuts can read. */
 export function createMuseumEntity(museum, now) {
@@ -26,11 +34,13 @@ function createWholeWordPhrase(text) {
   return `${createPhrase(removeStopWords(splitWords(text)))} `;
 }
 
-/** True if `query` is consecutive whole words of a name of `museum` followed by its locality. */
-function isPhraseMatch(museum, query) {
+/** True if `query` is a complete name of `museum`, optionally followed by its locality. */
+function isFullName(museum, query) {
   const queryPhrase = createWholeWordPhrase(query);
-  return [museum.name, ...(museum.otherNames ?? [])].some((name) =>
-    createWholeWordPhrase(`${name} ${formatLocality(museum)}`).includes(queryPhrase),
+  return [museum.name, ...(museum.otherNames ?? [])].some(
+    (name) =>
+      queryPhrase.startsWith(createWholeWordPhrase(name)) &&
+      createWholeWordPhrase(`${name} ${formatLocality(museum)}`).startsWith(queryPhrase),
   );
 }
 
@@ -39,18 +49,18 @@ export function searchMuseumEntities({ query }, { museums, now }) {
   const matches = searchMuseums(museums, query, { limit: MAX_SEARCH_RESULT_COUNT });
   if (matches.length === 0) return { reply: UNKNOWN_MUSEUM_REPLY };
 
-  // Siri asks which of several matches is meant, but acts on a single one without asking, so
-  // "Field Museum" must not resolve to "March Field Air Museum".
-  if (matches.length === 1 && !isPhraseMatch(matches[0], query)) {
-    const [{ name, city }] = matches;
-    return {
-      reply: `The closest name in Rotunda is ${name} in ${city}. If you mean that museum, use its full name.`,
-    };
-  }
-  return { value: matches.map((museum) => createMuseumEntity(museum, now)) };
+  const entities = matches.map((museum) => createMuseumEntity(museum, now));
+  // Siri acts on a single result without asking. A second one forces disambiguation, so that
+  // "Field Museum" does not resolve to "March Field Air Museum".
+  const isUnambiguous = matches.length === 1 && isFullName(matches[0], query);
+  return { value: isUnambiguous ? entities : [...entities, NO_MATCH_ENTITY] };
 }
 
 export function getMuseumEntities({ museumIds }, { museums, now }) {
-  const matches = museumIds.map((museumId) => findMuseumById(museums, museumId)).filter(Boolean);
-  return { value: matches.map((museum) => createMuseumEntity(museum, now)) };
+  const entities = museumIds.flatMap((museumId) => {
+    if (museumId === NO_MATCH_ENTITY.id) return [NO_MATCH_ENTITY];
+    const museum = findMuseumById(museums, museumId);
+    return museum ? [createMuseumEntity(museum, now)] : [];
+  });
+  return { value: entities };
 }

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE } from '../../common/rules/calendar.js';
 import { getCoverage } from '../../memberships/rules/coverage.js';
 import { COVERAGE_BADGES } from '../../memberships/rules/coverageBadges.js';
-import { sortMuseumsByDistance } from '../../museums/rules/lookup.js';
+import { findNearestMuseums } from '../../museums/rules/lookup.js';
 import { formatMuseumDistance } from '../../museums/rules/museumText.js';
 import { findLocationRefusal } from './locationReading.js';
 import { createMuseumEntity } from './museumEntities.js';
@@ -23,7 +23,7 @@ export function runGetNearbyMuseums({ limit, location }, context) {
   const refusal = findLocationRefusal(location, now, MAX_POSITION_AGE_MS);
   if (refusal) return { reply: refusal };
 
-  const results = sortMuseumsByDistance(museums, location.position).slice(0, limit);
+  const results = findNearestMuseums(museums, location.position, { limit });
   const entities = results.map(({ museum, distanceKm }) => ({
     ...createMuseumEntity(museum, now),
     distance: formatMuseumDistance(museum, distanceKm, units),

@@ -106,6 +106,7 @@ describe('checkIn', () => {
     ['accurate to 3 km', createLocationReading({ accuracyM: 3000 }), "isn't precise enough"],
     ['invalid', createLocationReading({ accuracyM: -1 }), "couldn't be found"],
     ['unavailable', { status: 'unavailable' }, "couldn't be found"],
+    ['refused in the background', { status: 'requiresForeground' }, "while it's closed"],
     ['denied', { status: 'denied' }, "isn't allowed to use your location"],
   ])('records nothing when the location is %s', (_title, location, expectedReply) => {
     const response = runAction({ action: 'checkIn', location });
@@ -239,7 +240,7 @@ describe('museum queries', () => {
   test.each([
     'St. Louis Science Centre',
     'the saint louis science center',
-    'Science Center in Chicago',
+    'Saint Louis Science Center in Chicago',
   ])('resolves %p to one museum', (query) => {
     const response = runAction({ action: 'searchMuseums', query }, { museums });
 
@@ -249,7 +250,11 @@ describe('museum queries', () => {
   test('returns every candidate of an ambiguous name, for Siri to offer', () => {
     const response = runAction({ action: 'searchMuseums', query: 'science' }, { museums });
 
-    expect(getIds(response).sort()).toEqual(['Harbor Science Hall', 'Saint Louis Science Center']);
+    expect(getIds(response).sort()).toEqual([
+      ':no-match',
+      'Harbor Science Hall',
+      'Saint Louis Science Center',
+    ]);
   });
 
   test('refuses an unlisted name', () => {
@@ -262,13 +267,24 @@ describe('museum queries', () => {
     ['Getty', 'Gettysburg Heritage Museum'],
     ['Hermitage Museum', 'Gettysburg Heritage Museum'],
     ['the Field Museum', 'March Field Air Museum'],
-  ])('names but does not select the only approximate match of %p', (query, name) => {
+    ['Heritage Museum', 'Gettysburg Heritage Museum'],
+    ['March Field', 'March Field Air Museum'],
+    ['Science Center in Chicago', 'Saint Louis Science Center'],
+  ])('requires disambiguation for the only partial match of %p', (query, expectedId) => {
     const response = runAction({ action: 'searchMuseums', query }, { museums });
 
-    expect(response).toEqual({
-      reply: expect.stringContaining(`closest name in Rotunda is ${name}`),
-    });
+    expect(getIds(response)).toEqual([expectedId, ':no-match']);
   });
+
+  test.each(['markVisited', 'rate', 'checkCoverage'])(
+    '%s refuses "A different museum"',
+    (action) => {
+      const [museumId] = getIds(runAction({ action: 'getMuseums', museumIds: [':no-match'] }));
+
+      expect(museumId).toBe(':no-match');
+      expect(runAction({ action, museumId, stars: 3 })).toEqual({ reply: UNKNOWN_MUSEUM_REPLY });
+    },
+  );
 
   test('returns no museums for a blank query', () => {
     expect(runAction({ action: 'searchMuseums', query: ' ' }, { museums }).value).toEqual([]);
