@@ -1,9 +1,10 @@
 import { colors } from './common/theme.js';
 import { withAndroidStorage } from './native/plugins/withAndroidStorage.js';
-import { withBuildPhases } from './native/plugins/withBuildPhases.js';
-import { withCardControl } from './native/plugins/withCardControl.js';
 import { withInitialQuickAction } from './native/plugins/withInitialQuickAction.js';
+import { withIntentBundle } from './native/plugins/withIntentBundle.js';
+import { withLegacyCameraPermission } from './native/plugins/withLegacyCameraPermission.js';
 import { withoutLiveActivities } from './native/plugins/withoutLiveActivities.js';
+import { withWidgetExtension } from './native/plugins/withWidgetExtension.js';
 import { privacyManifest } from './native/privacyManifest.js';
 import { assertReleaseEnvironment } from './native/releaseEnvironment.js';
 import { createWidgetPlugins } from './widget/widgetPlugins.js';
@@ -16,7 +17,6 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.WRITE_SETTINGS',
 ];
 
@@ -78,13 +78,14 @@ export default function createConfig() {
     experiments: { inlineModules: { watchedDirectories: ['native/intents', 'native/modules'] } },
     extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
     plugins: [
-      // Expo runs the mods of the last plugin first, and these three must follow expo-widgets.
-      withBuildPhases,
-      withCardControl,
+      // Expo runs the mods of the last plugin first, and these two must follow expo-widgets.
+      withWidgetExtension,
       withoutLiveActivities,
       ...createWidgetPlugins(applicationId),
       withInitialQuickAction,
+      withIntentBundle,
       withAndroidStorage,
+      withLegacyCameraPermission,
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-image-picker', IMAGE_PICKER_OPTIONS],
       ['expo-location', LOCATION_OPTIONS],

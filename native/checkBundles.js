@@ -1,16 +1,14 @@
-// Usage: npm run check:bundles. Exports both release bundles and checks their size and contents.
+// Usage: npm run check:bundles. Builds both release bundles and checks their size and contents.
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
-import { createTemporaryDirectory, runExpo } from './checks/expoCli.js';
+import { buildReleaseBundle } from './checks/releaseBundle.js';
 
 const BYTES_PER_MB = 1_000_000;
 const MAX_BUNDLE_MB = 7;
 const REPORTED_PACKAGE_COUNT = 12;
-const FONT_EXTENSIONS = ['otf', 'ttf'];
+const FONT_EXTENSIONS = ['.otf', '.ttf'];
 
-const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'));
 const formatSize = (byteCount) => `${(byteCount / BYTES_PER_MB).toFixed(2)} MB`;
 
 function getPackageName(sourcePath) {
@@ -30,31 +28,25 @@ function findLargestPackages({ sources, sourcesContent }) {
     .slice(0, REPORTED_PACKAGE_COUNT);
 }
 
-const outputDirectory = createTemporaryDirectory();
-runExpo(['export', '--source-maps', '--output-dir', outputDirectory], {
-  environment: { EXPO_PUBLIC_API_URL: 'https://api.example.org' },
-});
-const { fileMetadata } = readJson(path.join(outputDirectory, 'metadata.json'));
-
 for (const platform of ['ios', 'android']) {
   describe(`${platform} bundle`, () => {
-    const { bundle, assets } = fileMetadata[platform];
-    const bundlePath = path.join(outputDirectory, bundle);
-    const sourceMap = readJson(`${bundlePath}.map`);
+    const { byteCount, sourceMap, assetPaths } = buildReleaseBundle(platform);
 
     test(`is at most ${MAX_BUNDLE_MB} MB of Hermes bytecode`, (context) => {
-      const { size } = statSync(bundlePath);
-      context.diagnostic(`Bytecode: ${formatSize(size)}`);
+      context.diagnostic(`Bytecode: ${formatSize(byteCount)}`);
       for (const [packageName, sourceLength] of findLargestPackages(sourceMap)) {
         context.diagnostic(`${packageName}: ${formatSize(sourceLength)} of source`);
       }
 
-      assert.equal(path.extname(bundlePath), '.hbc');
-      assert.ok(size <= MAX_BUNDLE_MB * BYTES_PER_MB, `${bundle} is ${formatSize(size)}`);
+      assert.ok(byteCount <= MAX_BUNDLE_MB * BYTES_PER_MB, `Bytecode is ${formatSize(byteCount)}`);
     });
 
     test('has exactly one icon font', () => {
-      assert.equal(assets.filter(({ ext }) => FONT_EXTENSIONS.includes(ext)).length, 1);
+      const fontPaths = assetPaths.filter((assetPath) =>
+        FONT_EXTENSIONS.includes(path.extname(assetPath)),
+      );
+
+      assert.equal(fontPaths.length, 1);
     });
 
     test('has no module from dev/ or test/', () => {

@@ -1,5 +1,7 @@
+import * as QuickActions from 'expo-quick-actions';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+import { createStore } from 'zustand';
 import { useServices } from '../common/hooks/useServices.js';
 import { navigationRef, openTab } from '../common/services/navigation.js';
 import { useCheckIn } from '../visits/hooks/useCheckIn.js';
@@ -17,36 +19,26 @@ const SHORTCUT_ITEMS = LAUNCHER_SHORTCUTS.map(({ id, title, symbol, resourceName
   icon: Platform.OS === 'ios' ? `symbol:${symbol}` : resourceName,
 }));
 
-// `QuickActions.initial` is constant for the process, in which Android can remount the app.
-const handledActions = new WeakSet();
+// The subscription lasts for the process, because a shortcut can arrive while nothing is mounted:
+// after the widget's headless task, or after Android has destroyed the activity.
+const shortcutStore = createStore(() => ({ pendingId: QuickActions.initial?.id }));
+QuickActions.addListener(({ id }) => shortcutStore.setState({ pendingId: id }));
 
 /** Calls `listener` once with the id of each shortcut used, as soon as navigation is ready. */
 function watchShortcuts(listener) {
-  // The module reads the launch shortcut when first imported. A top-level import would also run in
-  // the Android widget's headless task, before any launch, and miss the shortcut that follows.
-  const QuickActions = require('expo-quick-actions');
-  let pendingAction = QuickActions.initial;
-
-  function flushPendingAction() {
-    if (!pendingAction || handledActions.has(pendingAction) || !navigationRef.isReady()) return;
-    handledActions.add(pendingAction);
-    listener(pendingAction.id);
+  function flushPendingShortcut() {
+    const { pendingId } = shortcutStore.getState();
+    if (!pendingId || !navigationRef.isReady()) return;
+    shortcutStore.setState({ pendingId: undefined });
+    listener(pendingId);
   }
 
-  QuickActions.setItems(SHORTCUT_ITEMS).catch((error) =>
-    console.warn('QuickActions.setItems failed', error),
-  );
-  const removeReadyListener = navigationRef.addListener('ready', flushPendingAction);
-  const subscription = QuickActions.addListener((action) => {
-    pendingAction = action;
-    flushPendingAction();
-  });
-  flushPendingAction();
-
-  return () => {
-    removeReadyListener();
-    subscription.remove();
-  };
+  const unsubscribers = [
+    navigationRef.addListener('ready', flushPendingShortcut),
+    shortcutStore.subscribe(flushPendingShortcut),
+  ];
+  flushPendingShortcut();
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 
 /** Adds Show card, Nearby and Check in to the app icon's menu and performs them. */
@@ -60,5 +52,10 @@ export function useLauncherShortcuts() {
     if (shortcutId === 'checkIn' && (await confirmAction(CHECK_IN_CONFIRMATION))) await checkIn();
   });
 
-  useEffect(() => watchShortcuts((shortcutId) => performShortcut(shortcutId)), []);
+  useEffect(() => {
+    QuickActions.setItems(SHORTCUT_ITEMS).catch((error) =>
+      console.warn('QuickActions.setItems failed', error),
+    );
+    return watchShortcuts((shortcutId) => performShortcut(shortcutId));
+  }, []);
 }

@@ -4,16 +4,20 @@ import { navigationRef } from '../common/services/navigation.js';
 import { advanceTime, renderApp } from '../test/support/renderApp.js';
 import { useVisitStore } from '../visits/stores/visitStore.js';
 
-jest.mock('expo-quick-actions', () => ({
-  setItems: jest.fn(async () => {}),
-  addListener: jest.fn(() => ({ remove: jest.fn() })),
-}));
+jest.mock('expo-quick-actions', () => {
+  const listeners = [];
+  return {
+    initial: { id: 'showCard' },
+    setItems: jest.fn(async () => {}),
+    addListener: (listener) => listeners.push(listener),
+    emitAction: (action) => listeners.forEach((listener) => listener(action)),
+  };
+});
 
 const QuickActions = jest.requireMock('expo-quick-actions');
 
 async function selectShortcut(id) {
-  const [listener] = QuickActions.addListener.mock.lastCall;
-  await act(async () => listener({ id }));
+  await act(async () => QuickActions.emitAction({ id }));
   await advanceTime();
 }
 
@@ -21,8 +25,15 @@ function getVisitedMuseumIds() {
   return useVisitStore.getState().visits.map(({ museumId }) => museumId);
 }
 
-beforeEach(() => {
-  QuickActions.initial = undefined;
+// The first mount in this file consumes `QuickActions.initial`.
+test('performs the launch shortcut once, even if the app remounts', async () => {
+  await renderApp();
+  expect(navigationRef.getCurrentRoute().name).toBe('Card');
+
+  screen.unmount();
+  await renderApp();
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Nearby');
 });
 
 test("registers three shortcuts with the platform's icons", async () => {
@@ -35,15 +46,14 @@ test("registers three shortcuts with the platform's icons", async () => {
   );
 });
 
-test('performs the launch shortcut once, even if the app remounts', async () => {
-  QuickActions.initial = { id: 'showCard' };
+test('performs a shortcut that arrives between an unmount and the next mount', async () => {
   await renderApp();
-  expect(navigationRef.getCurrentRoute().name).toBe('Card');
-
   screen.unmount();
+
+  QuickActions.emitAction({ id: 'showCard' });
   await renderApp();
 
-  expect(navigationRef.getCurrentRoute().name).toBe('Nearby');
+  expect(navigationRef.getCurrentRoute().name).toBe('Card');
 });
 
 test('opens Nearby while the app runs', async () => {
@@ -54,8 +64,8 @@ test('opens Nearby while the app runs', async () => {
   expect(navigationRef.getCurrentRoute().name).toBe('Nearby');
 });
 
-test('checks in from a cold start after one confirmation', async () => {
-  QuickActions.initial = { id: 'checkIn' };
+test('checks in at launch after one confirmation', async () => {
+  QuickActions.emitAction({ id: 'checkIn' });
 
   const { confirmAction } = await renderApp();
 

@@ -116,8 +116,8 @@ function defineIosTests() {
     ]);
   });
 
-  test("renders WidgetKit's placeholder, which has no props, on a container background", () => {
-    const { props } = renderIosLayout(IosWidget, {}, IOS_ENVIRONMENT);
+  test('sets the container background that WidgetKit requires', async () => {
+    const { props } = await renderWidget();
 
     expect(props.modifiers.map(({ $type }) => $type)).toContain('containerBackground');
   });

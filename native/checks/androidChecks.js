@@ -18,6 +18,7 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
   'android.permission.WAKE_LOCK',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 // The widget library depends on androidx.work, whose manifest only Gradle downloads.
 const WORK_MANAGER_PERMISSIONS = [
@@ -68,6 +69,26 @@ export async function registerAndroidChecks(androidRoot) {
       findLibraryManifestPaths().map((manifestPath) => XML.readXMLAsync({ path: manifestPath })),
     );
     assert.deepEqual(mergePermissions([manifest, ...libraryManifests]), EXPECTED_PERMISSIONS);
+  });
+
+  test('limits the storage permission to Android 9 and older', () => {
+    const declarations = manifest.manifest['uses-permission']
+      .map(({ $ }) => $)
+      .filter((attributes) => attributes['android:name'].endsWith('WRITE_EXTERNAL_STORAGE'));
+    assert.deepEqual(
+      declarations.map((attributes) => [
+        attributes['android:maxSdkVersion'],
+        attributes['tools:replace'],
+      ]),
+      [['28', 'android:maxSdkVersion']],
+    );
+  });
+
+  test("passes a new activity's launcher shortcut to expo-quick-actions", () => {
+    const activityPath = path.join(mainDirectory, 'java/org/example/rotunda/MainActivity.kt');
+    const source = readFileSync(activityPath, 'utf8');
+    assert.equal(source.match(/^import .*\.ExpoQuickActionsModule$/gm).length, 1);
+    assert.equal(source.match(/handleShortcutIntent\(intent\)/g).length, 1);
   });
 
   test('registers the rotunda URL scheme', () => {

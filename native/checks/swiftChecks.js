@@ -6,6 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { DATASET_PATH, SNAPSHOT_PATH } from '../../intents/rules/intentPaths.js';
 import { HANDLERS_BY_ACTION } from '../../intents/rules/runIntent.js';
+import { NO_LOCATION_MODEL } from '../../widget/rules/widgetModel.js';
 
 const INTENT_NAMES = [
   'ShowCardIntent',
@@ -58,6 +59,11 @@ export function registerSwiftChecks(projectRoot) {
   test('requests exactly the actions that runIntent handles', () => {
     const [, actionList] = runtimeSource.match(/enum Action.*\n\s+case (.+)/);
     assert.deepEqual(actionList.split(', '), Object.keys(HANDLERS_BY_ACTION));
+  });
+
+  test("shows the widget's no-location text before the first launch", () => {
+    const texts = readSource('native/widget/NearbyMuseumsView.swift').match(/(?<=Text\(")[^"]+/g);
+    assert.deepEqual(texts, [NO_LOCATION_MODEL.title, NO_LOCATION_MODEL.message]);
   });
 
   test('reads the files that the app writes', () => {

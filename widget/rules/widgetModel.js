@@ -2,7 +2,7 @@ import { getCoverage } from '../../memberships/rules/coverage.js';
 import { COVERAGE_BADGES } from '../../memberships/rules/coverageBadges.js';
 import { getOpenStatus } from '../../museums/rules/hours.js';
 import { describeOpenStatus } from '../../museums/rules/hoursText.js';
-import { sortMuseumsByDistance } from '../../museums/rules/lookup.js';
+import { findNearestMuseums } from '../../museums/rules/lookup.js';
 import { formatLocality, formatMuseumDistance } from '../../museums/rules/museumText.js';
 import { createMuseumLink, NEARBY_LINK } from './links.js';
 
@@ -22,12 +22,12 @@ export const NO_LOCATION_MODEL = {
  */
 export function createWidgetContext({ museums, location, memberships, residence, units }) {
   if (!location) return null;
-  const items = sortMuseumsByDistance(museums, location)
-    .slice(0, ROW_COUNT)
-    .map(({ museum, distanceKm }) => ({
+  const items = findNearestMuseums(museums, location, { limit: ROW_COUNT }).map(
+    ({ museum, distanceKm }) => ({
       museum,
       distance: formatMuseumDistance(museum, distanceKm, units),
-    }));
+    }),
+  );
   const title = location.label ? `Near ${location.label}` : DEFAULT_TITLE;
   return { title, items, memberships, residence };
 }
