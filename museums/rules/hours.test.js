@@ -1,5 +1,7 @@
+import fc from 'fast-check';
+import catalog from '../../data/museums.json';
 import { createHours, createMuseum, NOW } from '../../test/support/fixtures.js';
-import { getOpenStatus, getWeekSchedule } from './hours.js';
+import { getOpenStatus, getWeekSchedule, isWithinOpeningHours } from './hours.js';
 import { describeDaySchedule, describeOpenStatus } from './hoursText.js';
 
 const FRIDAY = 5;
@@ -128,4 +130,20 @@ describe('appointment days', () => {
 
     expect(dayTexts).toEqual(['10 AM – 5 PM', 'By appointment', 'Closed']);
   });
+});
+
+test('isWithinOpeningHours agrees with getOpenStatus for catalog museums', () => {
+  const instantArbitrary = fc
+    .nat(365 * 48)
+    .map((step) => new Date(NOW.getTime() + step * 1_800_000));
+  const property = fc.property(
+    fc.constantFrom(...catalog.museums),
+    instantArbitrary,
+    (museum, now) => {
+      const isOpen = ['open', 'holiday'].includes(getOpenStatus(museum, now).status);
+
+      expect(isWithinOpeningHours(museum, now)).toBe(isOpen);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -9,13 +9,6 @@ export function findMuseumById(museums, museumId) {
   return getMuseumsById(museums).get(museumId);
 }
 
-/** Returns `{ museum, distanceKm }[]` in ascending distance from the `{ lat, lon }` `origin`. */
-export function sortMuseumsByDistance(museums, origin) {
-  return museums
-    .map((museum) => ({ museum, distanceKm: getDistanceKm(origin, museum) }))
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-}
-
 /**
  * Returns `{ museum, distanceKm }[]` for the `limit` museums nearest to the `{ lat, lon }` `origin`,
  * in ascending distance. With `predicate(museum)`, only the museums that it accepts count.

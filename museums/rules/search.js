@@ -1,7 +1,7 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { sortByNumber } from '../../common/rules/sorting.js';
 import { getSearchIndex } from './searchIndex.js';
-import { findMatches } from './searchMatches.js';
+import { scoreMatches } from './searchMatches.js';
 import { correctSpacing, createPhrase, removeStopWords, splitWords } from './searchTerms.js';
 
 export const MAX_QUERY_LENGTH = 200;
@@ -11,7 +11,7 @@ const NAME_PREFIX_BOOST = 2;
 const NAME_SUBSTRING_BOOST = 1.5;
 const PROXIMITY_SCALE_KM = 100;
 
-function getPhraseBoost({ phrases }, phrase) {
+function getPhraseBoost(phrases, phrase) {
   if (phrases.includes(phrase)) return EXACT_NAME_BOOST;
   if (phrases[0].startsWith(phrase)) return NAME_PREFIX_BOOST;
   return phrases[0].includes(phrase) ? NAME_SUBSTRING_BOOST : 1;
@@ -25,12 +25,12 @@ function getProximityBoost(museum, origin) {
 function rankMuseums(museums, terms, origin) {
   const searchIndex = getSearchIndex(museums);
   const phrase = createPhrase(terms);
-  const getInverseRelevance = ({ id, score }) => {
-    const phraseBoost = getPhraseBoost(searchIndex.documents[id], phrase);
-    return 1 / (score * phraseBoost * getProximityBoost(museums[id], origin));
+  const scores = scoreMatches(searchIndex, terms);
+  const getInverseRelevance = (id) => {
+    const phraseBoost = getPhraseBoost(searchIndex.phraseLists[id], phrase);
+    return 1 / (scores.get(id) * phraseBoost * getProximityBoost(museums[id], origin));
   };
-  const matches = findMatches(searchIndex, terms);
-  return sortByNumber(matches, getInverseRelevance).map(({ id }) => museums[id]);
+  return sortByNumber([...scores.keys()], getInverseRelevance).map((id) => museums[id]);
 }
 
 /**

@@ -2,23 +2,25 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { memoizeByReference } from '../../common/rules/memoize.js';
 import {
   createPhrase,
-  delimitWords,
   expandSynonyms,
   getContractions,
+  MIN_ACRONYM_LENGTH,
   removeStopWords,
   splitWords,
 } from './searchTerms.js';
 
-export const INDEX_CHUNK_SIZE = 80;
+export const INDEX_CHUNK_SIZE = 40;
 
 const NAME_WEIGHT = 2;
 const OTHER_NAME_WEIGHT = 1.5;
 const LOCALITY_WEIGHT = 1;
+const CONTRACTION_WEIGHT = 0.8;
 
 // MiniSearch's full-text class walks its radix tree for every occurrence of a word. Using the tree
 // directly walks it once per distinct word, which builds the index several times faster.
 const getPartialIndex = memoizeByReference(() => ({
-  documents: [],
+  phraseLists: [],
+  contractionsByPrefix: new Map(),
   postingsByWord: new Map(),
   wordTree: new SearchableMap(),
 }));
@@ -32,41 +34,45 @@ function createPostingList({ postingsByWord, wordTree }, word) {
   return postings;
 }
 
-function addField(searchIndex, words, weight) {
+function addWords(searchIndex, id, words, weight) {
   // A word counts for more in a short name than in a long one.
-  const fieldWeight = weight * (1 + 1 / words.length);
-  const posting = { id: searchIndex.documents.length, fieldWeight };
+  const posting = { id, fieldWeight: weight * (1 + 1 / words.length) };
   for (const word of words) {
     const postings = searchIndex.postingsByWord.get(word) ?? createPostingList(searchIndex, word);
     postings.push(posting);
   }
 }
 
+function addContraction({ contractionsByPrefix }, id, contraction) {
+  const prefix = contraction.slice(0, MIN_ACRONYM_LENGTH);
+  if (!contractionsByPrefix.has(prefix)) contractionsByPrefix.set(prefix, []);
+  contractionsByPrefix.get(prefix).push({ id, fieldWeight: CONTRACTION_WEIGHT, contraction });
+}
+
 function addMuseum(searchIndex, { name, otherNames = [], city, region }) {
+  const id = searchIndex.phraseLists.length;
   const wordLists = [name, ...otherNames].map(splitWords);
-  wordLists.forEach((words, index) =>
-    addField(searchIndex, words, index === 0 ? NAME_WEIGHT : OTHER_NAME_WEIGHT),
-  );
-  addField(searchIndex, splitWords(`${city} ${region}`), LOCALITY_WEIGHT);
-  searchIndex.documents.push({
-    phrases: wordLists.map((words) => createPhrase(removeStopWords(words))),
-    contractions: delimitWords(wordLists.flatMap(getContractions)),
+  wordLists.forEach((words, index) => {
+    addWords(searchIndex, id, words, index === 0 ? NAME_WEIGHT : OTHER_NAME_WEIGHT);
+    getContractions(words).forEach((contraction) => addContraction(searchIndex, id, contraction));
   });
+  addWords(searchIndex, id, splitWords(`${city} ${region}`), LOCALITY_WEIGHT);
+  searchIndex.phraseLists.push(wordLists.map((words) => createPhrase(removeStopWords(words))));
 }
 
 /** Indexes up to `museumCount` more of `museums` and returns true once all are indexed. */
 export function extendSearchIndex(museums, museumCount) {
   const searchIndex = getPartialIndex(museums);
-  const { documents } = searchIndex;
-  for (const museum of museums.slice(documents.length, documents.length + museumCount)) {
+  const indexedCount = searchIndex.phraseLists.length;
+  for (const museum of museums.slice(indexedCount, indexedCount + museumCount)) {
     addMuseum(searchIndex, museum);
   }
-  return documents.length === museums.length;
+  return indexedCount + museumCount >= museums.length;
 }
 
 /**
- * Completes and returns `{ documents, postingsByWord, wordTree }`. Both maps give a word's
- * `{ id, fieldWeight }[]`, where `id` is an index in `museums` and `documents`.
+ * Completes and returns the index. Its maps hold postings, `{ id, fieldWeight }[]`, where `id` is an
+ * index in `museums` and in `phraseLists`, the normalized names of each museum.
  */
 export function getSearchIndex(museums) {
   extendSearchIndex(museums, museums.length);

@@ -1,9 +1,4 @@
-import {
-  delimitWords,
-  getTranspositions,
-  isOptionalTerm,
-  MIN_ACRONYM_LENGTH,
-} from './searchTerms.js';
+import { getTranspositions, isOptionalTerm, MIN_ACRONYM_LENGTH } from './searchTerms.js';
 
 const MIN_ONE_EDIT_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 9;
@@ -12,7 +7,6 @@ const MIN_PROBABLE_TYPO_LENGTH = 5;
 const PROBABLE_TYPO_FREQUENCY_RATIO = 20;
 const PREFIX_WEIGHT = 0.5;
 const CORRECTION_WEIGHT = 0.4;
-const CONTRACTION_WEIGHT = 0.8;
 
 // A variant is `{ postings, weight }`: one indexed word that a term can stand for.
 function findCompletions({ wordTree }, term) {
@@ -35,7 +29,7 @@ function findStrictVariants(searchIndex, term) {
   const completions = findCompletions(searchIndex, term);
   const frequency = completions.reduce((total, { postings }) => total + postings.length, 0);
   const minFrequency = frequency * PROBABLE_TYPO_FREQUENCY_RATIO;
-  const isRare = frequency > 0 && minFrequency <= searchIndex.documents.length;
+  const isRare = frequency > 0 && minFrequency <= searchIndex.phraseLists.length;
   if (!isRare || term.length < MIN_PROBABLE_TYPO_LENGTH) return completions;
 
   const corrections = findCorrections(searchIndex, term, 1);
@@ -49,45 +43,46 @@ function findFuzzyVariants(searchIndex, term) {
   return [...completions, ...findCorrections(searchIndex, term, maxEditCount)];
 }
 
-/** Returns the score of `term` for each document id, which is 0 where it does not match. */
-function scoreTerm({ documents }, term, variants) {
-  const scores = new Float64Array(documents.length);
+function findContractions({ contractionsByPrefix }, term) {
+  return (contractionsByPrefix.get(term.slice(0, MIN_ACRONYM_LENGTH)) ?? [])
+    .filter(({ contraction }) => contraction.startsWith(term))
+    .map((posting) => ({
+      postings: [posting],
+      weight: posting.contraction === term ? 1 : PREFIX_WEIGHT,
+    }));
+}
+
+/** Returns scores by id: the best of `variants` added to each of the optional `previousScores`. */
+function scoreVariants(variants, previousScores) {
+  const scores = new Map();
   for (const { postings, weight } of variants) {
     postings.forEach(({ id, fieldWeight }) => {
-      scores[id] = Math.max(scores[id], weight * fieldWeight);
+      const previousScore = previousScores ? previousScores.get(id) : 0;
+      if (previousScore === undefined) return;
+      const score = previousScore + weight * fieldWeight;
+      if (score > (scores.get(id) ?? 0)) scores.set(id, score);
     });
   }
-  if (term.length < MIN_ACRONYM_LENGTH) return scores;
-
-  const prefix = delimitWords([term]);
-  documents.forEach(({ contractions }, id) => {
-    if (!contractions.includes(prefix)) return;
-    const weight = `${contractions} `.includes(`${prefix} `) ? 1 : PREFIX_WEIGHT;
-    scores[id] = Math.max(scores[id], weight * CONTRACTION_WEIGHT);
-  });
   return scores;
 }
 
-function matchTerms(searchIndex, terms, findVariants) {
-  let ids = searchIndex.documents.map((_, id) => id);
-  const totalScores = new Float64Array(ids.length);
+function scoreTerms(searchIndex, terms, findVariants) {
+  let scores;
   for (const term of terms) {
-    const scores = scoreTerm(searchIndex, term, findVariants(searchIndex, term));
-    const matchingIds = ids.filter((id) => scores[id] > 0);
-    if (matchingIds.length > 0) ids = matchingIds;
-    else if (term === terms[0] || !isOptionalTerm(term)) return [];
-
-    for (const id of matchingIds) totalScores[id] += scores[id];
+    const variants = [...findVariants(searchIndex, term), ...findContractions(searchIndex, term)];
+    const nextScores = scoreVariants(variants, scores);
+    if (nextScores.size > 0) scores = nextScores;
+    else if (!scores || !isOptionalTerm(term)) return nextScores;
   }
-  return ids.map((id) => ({ id, score: totalScores[id] }));
+  return scores;
 }
 
-/** Returns `{ id, score }[]` for the documents that match `terms`, or failing that their typos. */
-export function findMatches(searchIndex, terms) {
+/** Returns scores by id for the museums that match `terms` or, if none do, their corrections. */
+export function scoreMatches(searchIndex, terms) {
   // An optional term comes last, so that it narrows the matches only if some remain.
   const orderedTerms = [...new Set(terms)].sort(
     (first, second) => isOptionalTerm(first) - isOptionalTerm(second),
   );
-  const matches = matchTerms(searchIndex, orderedTerms, findStrictVariants);
-  return matches.length > 0 ? matches : matchTerms(searchIndex, orderedTerms, findFuzzyVariants);
+  const scores = scoreTerms(searchIndex, orderedTerms, findStrictVariants);
+  return scores.size > 0 ? scores : scoreTerms(searchIndex, orderedTerms, findFuzzyVariants);
 }

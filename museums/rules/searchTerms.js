@@ -36,14 +36,12 @@ export function isOptionalTerm(term) {
   return 'museum'.startsWith(term);
 }
 
-/** Puts a space before every word, so that a substring test matches only at the start of one. */
-export function delimitWords(words) {
-  return ` ${words.join(' ')}`;
-}
-
-/** Returns `delimitWords` with one spelling for each group of synonyms, for comparing names. */
+/**
+ * Joins `words` with one spelling for each group of synonyms, for comparing names. A space precedes
+ * every word, so that a substring test matches only at the start of one.
+ */
 export function createPhrase(words) {
-  return delimitWords(words.map((word) => SYNONYMS_BY_WORD.get(word)?.[0] ?? word));
+  return ` ${words.map((word) => SYNONYMS_BY_WORD.get(word)?.[0] ?? word).join(' ')}`;
 }
 
 export function expandSynonyms(word) {
