@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../common/components/Text.js';
 import { Touchable } from '../../common/components/Touchable.js';
 import { spacing, surfaces } from '../../common/theme.js';
@@ -13,6 +13,8 @@ import { OpenStatusLine } from './OpenStatusLine.js';
 
 // Beyond this distance a town's name alone is ambiguous, so the row adds its state or province.
 const LOCAL_RADIUS_KM = 80;
+// Above this scale, a distance beside the name leaves too little width for one word of it.
+const MAX_INLINE_DISTANCE_FONT_SCALE = 1.3;
 
 /** `distanceKm` is optional. `onPress` receives the museum and must be a stable function. */
 export const MuseumRow = memo(function MuseumRow({
@@ -24,6 +26,7 @@ export const MuseumRow = memo(function MuseumRow({
   ...touchableProps
 }) {
   const units = useUnits();
+  const isDistanceInline = useWindowDimensions().fontScale <= MAX_INLINE_DISTANCE_FONT_SCALE;
   const statusText = useOpenStatusText(museum);
   const locality = distanceKm <= LOCAL_RADIUS_KM ? museum.city : formatLocality(museum);
   const distance = Number.isFinite(distanceKm) && formatMuseumDistance(museum, distanceKm, units);
@@ -46,8 +49,8 @@ export const MuseumRow = memo(function MuseumRow({
     >
       <CategoryTile category={museum.category} />
       <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <Text variant="rowTitle" style={styles.name}>
+        <View style={isDistanceInline && styles.titleRow}>
+          <Text variant="rowTitle" style={isDistanceInline && styles.name}>
             {museum.name}
           </Text>
           {distance && <Text variant="secondary">{distance}</Text>}

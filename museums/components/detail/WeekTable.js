@@ -44,8 +44,8 @@ export function WeekTable({ days }) {
 
 const styles = StyleSheet.create({
   table: { gap: 6 },
-  row: { flexDirection: 'row', gap: spacing.md },
-  schedule: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  schedule: { flexGrow: 1, flexShrink: 1 },
   scheduleText: { textAlign: 'right' },
   today: { color: colors.text, fontWeight: '700' },
   otherDay: { color: colors.secondary },

@@ -20,7 +20,7 @@ function RecentPlaces({ onSelectPlace }) {
   if (places.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Recent places" />
+      <SectionHeader title="Recent places" style={styles.recentHeader} />
       <PlaceList places={places} onSelectPlace={onSelectPlace} />
     </>
   );
@@ -95,5 +95,6 @@ export function OriginChooser({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0 },
+  recentHeader: { marginTop: spacing.sm },
   header: { marginBottom: -spacing.sm },
 });
