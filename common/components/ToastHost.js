@@ -10,17 +10,27 @@ import { Text } from './Text.js';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
+// On iOS a native modal covers the root view.
+const IS_IN_OVERLAY = Platform.OS === 'ios';
+
+/** Returns the `ToastContainer` position that clears the tab bar or the keyboard. */
+function useToastPosition() {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomOffset = Math.max(keyboardHeight, insets.bottom + sizes.tabBar) + spacing.md;
+  // The container is a SafeAreaView, which adds its provider's insets. An overlay has no provider.
+  const containerPadding = IS_IN_OVERLAY ? 0 : insets.bottom;
+  // A negative position is measured from the bottom.
+  return containerPadding - bottomOffset;
+}
 
 function Toast({ message, action }) {
-  const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  // The library measures a positive position from the top and a negative one from the bottom.
-  const position = isKeyboardVisible
-    ? insets.top + spacing.sm
-    : -(insets.bottom + sizes.tabBar + spacing.md);
+  const position = useToastPosition();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibility(
+      action ? `${message}, ${action.label} available` : message,
+    );
     const timeoutId = setTimeout(hideToast, action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [message, action]);
@@ -37,6 +47,7 @@ function Toast({ message, action }) {
       opacity={1}
       shadow={false}
       hideOnPress={false}
+      keyboardAvoiding={false}
       position={position}
       containerStyle={styles.toast}
       accessibilityHint={action && `Double tap to ${action.label.toLowerCase()}`}
@@ -59,8 +70,8 @@ export function ToastHost() {
   if (!toast) return null;
 
   const toastElement = <Toast key={toast.id} message={toast.message} action={toast.action} />;
-  if (Platform.OS !== 'ios') return toastElement;
-  // A native modal covers the root view; an overlay mounted per toast sits above the newest modal.
+  if (!IS_IN_OVERLAY) return toastElement;
+  // An overlay mounted per toast is above the newest modal.
   return (
     <FullWindowOverlay key={toast.id} unstable_accessibilityContainerViewIsModal={false}>
       {toastElement}
