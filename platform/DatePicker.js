@@ -1,4 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { clamp } from 'date-fns/clamp';
+import { maxTime, minTime } from 'date-fns/constants';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { PickerDialog } from '../common/components/PickerDialog.js';
@@ -39,6 +41,7 @@ function AndroidDatePicker({ mode, initialValue, onConfirm, onCancel, minimumDat
         mode: 'time',
         value,
         onDismiss: onCancel,
+        onError: onCancel,
         onValueChange: (_event, date) => onConfirm(date),
       });
     DateTimePickerAndroid.open({
@@ -47,6 +50,7 @@ function AndroidDatePicker({ mode, initialValue, onConfirm, onCancel, minimumDat
       minimumDate,
       maximumDate,
       onDismiss: onCancel,
+      onError: onCancel,
       onValueChange: (_event, date) => (mode === 'date' ? onConfirm(date) : openTimeDialog(date)),
     });
   });
@@ -57,8 +61,18 @@ function AndroidDatePicker({ mode, initialValue, onConfirm, onCancel, minimumDat
   return null;
 }
 
+const SystemDatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+
 /** The system's picker, open while mounted. `mode` is `date` or `datetime`; values are `Date`s. */
-export const DatePicker = Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker;
+export function DatePicker({ onConfirm, ...pickerProps }) {
+  // Android's time dialog has no limits, and an untouched iOS picker returns `initialValue`.
+  function confirmClampedDate(date) {
+    const { minimumDate = minTime, maximumDate = maxTime } = pickerProps;
+    onConfirm(clamp(date, { start: minimumDate, end: maximumDate }));
+  }
+
+  return <SystemDatePicker {...pickerProps} onConfirm={confirmClampedDate} />;
+}
 
 const styles = StyleSheet.create({
   picker: { alignSelf: 'center' },
