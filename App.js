@@ -72,7 +72,8 @@ export function App({ services }) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
       <SafeAreaProvider>
-        <KeyboardProvider>
+        {/* Preloading focuses a hidden input on iOS, which can flash the keyboard at launch. */}
+        <KeyboardProvider preload={false}>
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
               <ErrorBoundary>{isLoaded && <LoadedApp />}</ErrorBoundary>

@@ -21,6 +21,8 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
               <Text
                 variant="label"
                 color={isSelected ? colors.text : colors.secondary}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 style={styles.label}
               >
                 {option.label}

@@ -4,9 +4,11 @@ import { colors, typography } from '../theme.js';
 export const MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of the theme's `typography`. */
-export function Text({ variant = 'body', color, style, ...textProps }) {
+export function Text({ variant = 'body', color, style, 'aria-live': liveRegion, ...textProps }) {
   return (
     <NativeText
+      // Unlike View, React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles[variant], color && { color }, style]}
       {...textProps}
