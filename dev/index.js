@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 import { App } from '../App.js';
 import { FakeDialog } from './fakes/FakeDialog.js';
+import { openExternalLinksInNewTab } from './frame/externalLinks.js';
 import { PreviewFrame } from './frame/PreviewFrame.js';
 import { installSimulatedLocation } from './frame/simulatedLocation.js';
 import { createPreviewServices } from './services.js';
@@ -14,6 +15,7 @@ const COVERED_SCREEN_CSS = `[aria-hidden="true"][style*="display: none"] {
 }`;
 
 installSimulatedLocation();
+openExternalLinksInNewTab();
 const servicesPromise = createPreviewServices();
 
 function PreviewApp() {

@@ -45,7 +45,7 @@ export function PreviewFrame() {
 
   return (
     <View style={styles.page}>
-      <iframe key={launchCount} title="Rotunda" src="/" style={phoneStyle} />
+      <iframe key={launchCount} title="Rotunda" src={window.location.pathname} style={phoneStyle} />
       <View style={styles.controls}>
         <View style={styles.brand}>
           <Logo size={30} />

@@ -8,15 +8,20 @@ export { expect };
 // Screenshots wait for sheet and map animations, which expose no completion event.
 const ANIMATION_DURATION_MS = 700;
 const SAFE_AREA_INSETS_BY_WIDTH = { 320: { top: 20, bottom: 0 }, 390: { top: 47, bottom: 34 } };
+const REMOTE_URL_PATTERN = /^https?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
 
-/** Playwright's `test`, which here also fails on an uncaught error in the page. */
+/** Playwright's `test`, which here also fails on an uncaught error or a request to a remote host. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const errorMessages = [];
     page.on('pageerror', (error) => errorMessages.push(error.message));
+    page.on('request', (request) => {
+      if (REMOTE_URL_PATTERN.test(request.url())) errorMessages.push(`Requested ${request.url()}`);
+    });
     // Fast Refresh would otherwise reload the page when a file changes during a PREVIEW_URL run.
     await page.routeWebSocket(/\/(hot|message)/, () => {});
     await runTest(page);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errorMessages).toEqual([]);
   },
 });
@@ -60,6 +65,10 @@ export function selectTab(page, tabName) {
 }
 
 export async function setOffline(page, isOffline) {
+  // A phone has bundled tiles and images, so the test runner fetches them for the offline page.
+  await page.route(/\/(tiles|assets)\b/, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
   await page.context().setOffline(isOffline);
   // NetInfo listens to the Network Information API, which offline emulation does not notify.
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
