@@ -4,6 +4,7 @@ import { withInitialQuickAction } from './native/plugins/withInitialQuickAction.
 import { withIntentBundle } from './native/plugins/withIntentBundle.js';
 import { withLegacyCameraPermission } from './native/plugins/withLegacyCameraPermission.js';
 import { withoutLiveActivities } from './native/plugins/withoutLiveActivities.js';
+import { withReleaseSourceMap } from './native/plugins/withReleaseSourceMap.js';
 import { withWidgetExtension } from './native/plugins/withWidgetExtension.js';
 import { privacyManifest } from './native/privacyManifest.js';
 import { assertReleaseEnvironment } from './native/releaseEnvironment.js';
@@ -84,6 +85,7 @@ export default function createConfig() {
       ...createWidgetPlugins(applicationId),
       withInitialQuickAction,
       withIntentBundle,
+      withReleaseSourceMap,
       withAndroidStorage,
       withLegacyCameraPermission,
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],

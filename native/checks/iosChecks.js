@@ -6,6 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import vm from 'node:vm';
 import plist from 'plist';
+import { getReleaseBuildSettings } from '../plugins/withReleaseSourceMap.js';
 import { WIDGET_TARGET_NAME } from '../plugins/withWidgetExtension.js';
 
 const { getPbxproj, unquote } = configPlugins.IOSConfig.XcodeUtils;
@@ -63,6 +64,11 @@ export function registerXcodeChecks(iosRoot) {
   test("passes a cold start's launcher shortcut to expo-quick-actions", () => {
     const source = readFileSync(path.join(iosRoot, 'Rotunda/AppDelegate.swift'), 'utf8');
     assert.equal(source.match(/ExpoQuickActionsAppDelegate\(\)/g).length, 1);
+  });
+
+  test("writes a release bundle's debug information to a source map", () => {
+    const { SOURCEMAP_FILE } = getReleaseBuildSettings(project);
+    assert.equal(unquote(SOURCEMAP_FILE), '$(DERIVED_FILE_DIR)/main.jsbundle.map');
   });
 
   test('has exactly one build phase for the intent bundle', () => {

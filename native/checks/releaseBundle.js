@@ -8,8 +8,8 @@ const HERMES_COMPILER_PATH = path.join(
   REPOSITORY_ROOT,
   `node_modules/hermes-compiler/hermesc/${HOST_DIRECTORIES[process.platform]}/hermesc`,
 );
-// The defaults of React Native's Xcode script and Gradle plugin. iOS keeps its debug information.
-const HERMES_FLAGS_BY_PLATFORM = { ios: ['-O'], android: ['-O', '-output-source-map'] };
+// The flags of React Native's Gradle plugin, and of its Xcode script when SOURCEMAP_FILE is set.
+const HERMES_FLAGS = ['-emit-binary', '-O', '-output-source-map'];
 
 /**
  * Runs the bundling and compilation steps of a release build for `platform`. Returns
@@ -33,8 +33,7 @@ export function buildReleaseBundle(platform) {
   runExpo(['export:embed', ...Object.entries(bundleOptions).flat()], {
     environment: { EXPO_PUBLIC_API_URL: 'https://api.example.org' },
   });
-  const compilerFlags = ['-emit-binary', '-w', ...HERMES_FLAGS_BY_PLATFORM[platform]];
-  execFileSync(HERMES_COMPILER_PATH, [...compilerFlags, '-out', bytecodePath, scriptPath]);
+  execFileSync(HERMES_COMPILER_PATH, [...HERMES_FLAGS, '-w', '-out', bytecodePath, scriptPath]);
 
   return {
     byteCount: statSync(bytecodePath).size,
