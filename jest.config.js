@@ -1,22 +1,25 @@
-// Packages that publish only ES modules or untranspiled React Native source.
-const UNTRANSPILED_PACKAGE_PREFIXES = [
-  '@?react-native',
-  '@?expo',
-  '@react-navigation',
-  '@gorhom',
-  'standard-navigation',
-  'supercluster',
-  'kdbush',
-  'flatbush',
-  'flatqueue',
-  'p-timeout',
-];
+const ESM_ONLY_PACKAGES = 'supercluster|kdbush|flatbush|flatqueue|p-timeout';
+// Prefixes of the packages that publish untranspiled React Native source.
+const REACT_NATIVE_PACKAGES = '@?react-native|@?expo|@react-navigation|@gorhom|standard-navigation';
 // These directories run under `node --test` or Playwright.
 const NON_JEST_PATHS = ['/node_modules/', '<rootDir>/(server|data|dev)/'];
 // Their code does not depend on the platform, so one run covers them.
-const PLATFORM_INDEPENDENT_PATHS = ['/rules/', '/stores/', '/services/'];
+const PLATFORM_INDEPENDENT_PATHS = ['/stores/', '/services/'];
 
-function createProject(platform, ignoredPaths) {
+// Rules are plain JavaScript, so they skip the React Native preset and its setup time.
+const rulesProject = {
+  displayName: 'rules',
+  testMatch: ['**/rules/*.test.js'],
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES})`],
+};
+
+function createPlatformProject(platform, ignoredPaths = []) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -27,10 +30,10 @@ function createProject(platform, ignoredPaths) {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     testMatch: ['**/*.test.js'],
-    testPathIgnorePatterns: ignoredPaths,
+    testPathIgnorePatterns: [...NON_JEST_PATHS, '/rules/', ...ignoredPaths],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
     transformIgnorePatterns: [
-      `/node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
+      `/node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ESM_ONLY_PACKAGES}))`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
   };
@@ -40,9 +43,11 @@ function createProject(platform, ignoredPaths) {
 process.env.TZ = 'America/Chicago';
 
 export default {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
-    createProject('ios', NON_JEST_PATHS),
-    createProject('android', [...NON_JEST_PATHS, ...PLATFORM_INDEPENDENT_PATHS]),
+    createPlatformProject('ios'),
+    createPlatformProject('android', PLATFORM_INDEPENDENT_PATHS),
+    rulesProject,
   ],
 };
