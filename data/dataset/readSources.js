@@ -34,11 +34,11 @@ function readSource(filePath, isCatalog) {
 
 /** Returns `catalog` (records), `rosters` (one record array per file) and `warnings`. */
 export function readSources({ catalogPaths, rosterPaths }) {
-  const catalogSources = catalogPaths.map((filePath) => readSource(filePath, true));
   const rosterSources = rosterPaths.map((filePath) => readSource(filePath, false));
+  const catalogSources = catalogPaths.map((filePath) => readSource(filePath, true));
   return {
     catalog: catalogSources.flatMap(({ records }) => records),
     rosters: rosterSources.map(({ records }) => records),
-    warnings: rosterSources.flatMap(({ warnings }) => warnings),
+    warnings: [...catalogSources, ...rosterSources].flatMap(({ warnings }) => warnings),
   };
 }

@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory.js';
 import { readGraphFile, writeGraphFile } from './graphFile.js';
 
 test('reads the columns that were written', async (context) => {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'road-graph-'));
-  context.after(() => rm(outputDirectory, { recursive: true }));
-  const filePath = path.join(outputDirectory, 'graph.json.br');
+  const filePath = path.join(createTemporaryDirectory(context), 'graph.json.br');
 
   await writeGraphFile(filePath, { longitudes: [-876237, -876170, 0, 12] });
 
