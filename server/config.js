@@ -9,7 +9,9 @@ const addressListSchema = z
   .transform((text) => text.split(',').map((address) => address.trim()))
   .pipe(
     z.array(
-      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or CIDR range'),
+      z
+        .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or CIDR range')
+        .refine((range) => !range.endsWith('/0'), 'A /0 range would trust every client'),
     ),
   );
 

@@ -24,6 +24,7 @@ for (const [name, value] of [
   ['PORT', '70000'],
   ['VALHALLA_URL', 'valhalla:8002'],
   ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '0.0.0.0/0'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['LOG_LEVEL', 'trace'],
   ['PASS_KEY_PATH', 'key.pem'],

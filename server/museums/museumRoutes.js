@@ -6,13 +6,20 @@ import { z } from 'zod';
 
 import { datasetSchema } from '../../museums/rules/datasetSchema.js';
 
+const MAX_PRINTED_ISSUE_COUNT = 10;
+
+function formatReadError(error) {
+  if (!(error instanceof z.ZodError)) return error.message;
+  return z.prettifyError({ issues: error.issues.slice(0, MAX_PRINTED_ISSUE_COUNT) });
+}
+
 async function readDatasetBody(datasetPath) {
   try {
     const dataset = JSON.parse(new TextDecoder().decode(await readFile(datasetPath)));
     datasetSchema.parse(dataset);
     return Buffer.from(JSON.stringify(dataset));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : error.message;
+    const reason = formatReadError(error);
     throw new Error(`Invalid DATASET_PATH ${datasetPath}:\n${reason}`, { cause: error });
   }
 }

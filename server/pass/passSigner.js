@@ -44,21 +44,29 @@ export function createPassSigner({ certificate, privateKey, wwdrCertificate }) {
   };
 }
 
-function readCredential(variableName, filePath, parseBytes) {
+// OpenSSL's messages, such as "no start line", do not say what is wrong with the file.
+function readCredential(variableName, filePath, { description, parseBytes }) {
   try {
     return parseBytes(readFileSync(filePath));
   } catch (error) {
-    throw new Error(`Cannot read ${variableName} ${filePath}: ${error.message}`, { cause: error });
+    const reason = error.syscall ? error.message : `Expected ${description}.`;
+    throw new Error(`Cannot read ${variableName} ${filePath}: ${reason}`, { cause: error });
   }
 }
 
 /** Creates the signer from the files in `config.passSigning`. */
 export function loadPassSigner({ certificatePath, keyPath, keyPassphrase, wwdrPath }) {
-  const parseCertificate = (bytes) => new X509Certificate(bytes);
-  const parseKey = (bytes) => createPrivateKey({ key: bytes, passphrase: keyPassphrase });
+  const certificateFormat = {
+    description: 'a PEM or DER certificate',
+    parseBytes: (bytes) => new X509Certificate(bytes),
+  };
+  const keyFormat = {
+    description: 'a PEM private key, and its PASS_KEY_PASSPHRASE if it is encrypted',
+    parseBytes: (bytes) => createPrivateKey({ key: bytes, passphrase: keyPassphrase }),
+  };
   return createPassSigner({
-    certificate: readCredential('PASS_CERTIFICATE_PATH', certificatePath, parseCertificate),
-    privateKey: readCredential('PASS_KEY_PATH (with PASS_KEY_PASSPHRASE)', keyPath, parseKey),
-    wwdrCertificate: readCredential('PASS_WWDR_PATH', wwdrPath, parseCertificate),
+    certificate: readCredential('PASS_CERTIFICATE_PATH', certificatePath, certificateFormat),
+    privateKey: readCredential('PASS_KEY_PATH', keyPath, keyFormat),
+    wwdrCertificate: readCredential('PASS_WWDR_PATH', wwdrPath, certificateFormat),
   });
 }

@@ -1,15 +1,15 @@
 import { strFromU8, unzipSync } from 'fflate';
 import forge from 'node-forge';
 import assert from 'node:assert/strict';
-import { hash, verify } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { generateKeyPairSync, hash, verify } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
 import { CONFIRM_NOTICE, NO_AFFILIATION_NOTICE } from '../../common/rules/notices.js';
 import { createDevelopmentCredentials } from '../../dev/passCredentials.js';
 import { createPassMuseum, createPassRequest } from '../../test/support/passRequest.js';
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory.js';
 import { createPassContent } from './passContent.js';
 import { createPassSigner, loadPassSigner } from './passSigner.js';
 
@@ -40,8 +40,7 @@ function parseSignature(signatureFile) {
 }
 
 function writeCredentialFiles(context, keyPassphrase) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'rotunda-pass-'));
-  context.after(() => rmSync(directory, { recursive: true }));
+  const directory = createTemporaryDirectory(context);
   const [certificatePath, keyPath, wwdrPath] = ['pass.pem', 'key.pem', 'wwdr.cer'].map((name) =>
     path.join(directory, name),
   );
@@ -152,8 +151,17 @@ describe('credentials', () => {
     assert.throws(() => loadPassSigner(passSigning), /PASS_KEY_PASSPHRASE/);
   });
 
+  test('names the expected format when the certificate file holds something else', (context) => {
+    const passSigning = writeCredentialFiles(context, 'passphrase');
+
+    assert.throws(
+      () => loadPassSigner({ ...passSigning, certificatePath: passSigning.keyPath }),
+      /PASS_CERTIFICATE_PATH .*Expected a PEM or DER certificate/,
+    );
+  });
+
   test('rejects the key of another certificate', () => {
-    const { privateKey } = createDevelopmentCredentials();
+    const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 1024 });
 
     assert.throws(() => createPassSigner({ ...credentials, privateKey }), /not the private key/);
   });
