@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
 
 const TEST_PORT = 8790;
+const TEST_URL = `http://127.0.0.1:${TEST_PORT}`;
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 // Set PREVIEW_URL to reuse the preview of a running `npm run dev` instead of exporting one.
 const PREVIEW_URL = process.env.PREVIEW_URL;
@@ -24,13 +26,13 @@ function createScreenshotProject(width, height) {
 
 const exportedPreviewServer = {
   cwd: 'dev',
-  command: 'npx expo export --platform web && node server.js',
-  url: `http://127.0.0.1:${TEST_PORT}/health`,
+  command: `npx expo export --platform web --no-minify --max-workers ${availableParallelism()} && node server.js`,
+  url: `${TEST_URL}/health`,
   timeout: 300_000,
   env: {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
-    EXPO_PUBLIC_API_URL: '/',
+    EXPO_PUBLIC_API_URL: TEST_URL,
     HOST: '127.0.0.1',
     PORT: TEST_PORT,
     PREVIEW_DIRECTORY: 'dist',
@@ -46,7 +48,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   webServer: PREVIEW_URL ? undefined : exportedPreviewServer,
   use: {
-    baseURL: PREVIEW_URL ?? `http://127.0.0.1:${TEST_PORT}`,
+    baseURL: PREVIEW_URL ?? TEST_URL,
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
