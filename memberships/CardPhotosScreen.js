@@ -4,7 +4,7 @@ import { colors } from '../common/theme.js';
 import { CardPhotoEditor } from './components/CardPhotoEditor.js';
 import { MissingMembership } from './components/MissingMembership.js';
 import { useMembership } from './hooks/useMemberships.js';
-import { CARD_SIDES } from './services/cardPhotos.js';
+import { CARD_SIDES } from './rules/cardSides.js';
 
 export function CardPhotosScreen({ route }) {
   const membership = useMembership(route.params.membershipId);

@@ -202,6 +202,17 @@ describe('Wallet pass', () => {
     expect(screen.getByText('A card detail is too long for a pass')).toBeOnTheScreen();
   });
 
+  test('offers a new pass once the added card is renewed', async () => {
+    backend.onPost('/pass').reply(...PASS_RESPONSE);
+    await openPassPreview({ memberships: [createMembership({ expiry: '2027-01-20' })] });
+    await pressControl('Create pass');
+
+    await pressControl('Renew');
+    await pressControl('Save');
+
+    expect(screen.getByRole('button', { name: 'Create pass' })).toBeEnabled();
+  });
+
   test('explains a 503 response', async () => {
     backend.onPost('/pass').reply(503);
     await openPassPreview();

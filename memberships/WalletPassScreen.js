@@ -44,8 +44,13 @@ function WalletPass({ membership }) {
     refreshLocation();
   }, []);
 
+  // A renewal makes the added pass outdated, so the key resets the outcome.
+  const confirmation = (
+    <PassConfirmation key={membership.expiry} membership={membership} {...museumProps} />
+  );
+
   return (
-    <FooterScreen footer={isValid && <PassConfirmation membership={membership} {...museumProps} />}>
+    <FooterScreen footer={isValid && confirmation}>
       <PassPreview membership={membership} />
       <ExpiryNotice membership={membership} />
       {isValid && <PassMuseumList {...museumProps} />}

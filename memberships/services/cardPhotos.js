@@ -1,12 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { CARD_SIDES } from '../rules/cardSides.js';
 
 export const CARD_PHOTO_DIRECTORY = 'card-photos';
-
-/** `field` is the membership field that holds the file name of the photo of `side`. */
-export const CARD_SIDES = [
-  { side: 'front', label: 'Front', field: 'frontPhotoFileName' },
-  { side: 'back', label: 'Back', field: 'backPhotoFileName' },
-];
 
 /** Returns the path of a photo for the `files` service. */
 export function getCardPhotoPath(fileName) {

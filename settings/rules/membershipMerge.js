@@ -1,6 +1,7 @@
 import { normalizeText } from '../../common/rules/text.js';
+import { CARD_SIDES } from '../../memberships/rules/cardSides.js';
 
-const PHOTO_FIELDS = ['frontPhotoFileName', 'backPhotoFileName'];
+const PHOTO_FIELDS = CARD_SIDES.map(({ field }) => field);
 
 function createPhotoFields(getFileName) {
   return Object.fromEntries(PHOTO_FIELDS.map((field) => [field, getFileName(field)]));
