@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { latitudeSchema, longitudeSchema } from '../../common/rules/pointSchema.js';
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
 
 export const DATASET_SCHEMA_VERSION = 1;
@@ -95,8 +96,8 @@ const museumFieldsSchema = z.object({
   city: textSchema.max(MAX_NAME_LENGTH),
   region: z.string().default(''),
   country: z.string().default(''),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
   locationPrecision: z.enum(LOCATION_PRECISIONS).default('building'),
   timeZone: z.string().refine(isValidTimeZone, 'Expected an IANA time zone'),
   category: z.enum(MUSEUM_CATEGORIES).default('other'),
