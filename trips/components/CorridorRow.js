@@ -23,7 +23,7 @@ export const CorridorRow = memo(function CorridorRow({
   const { museum, item, coverageStatus } = entry;
   const position = formatRoutePosition(entry, useUnits());
   const statusText = describeArrival(entry, departureDate);
-  const spokenParts = [
+  const accessibleNameParts = [
     `${pinLabel}. ${museum.name}`,
     position,
     statusText.label + statusText.detail,
@@ -40,14 +40,14 @@ export const CorridorRow = memo(function CorridorRow({
     >
       <Touchable
         testID="corridor-row"
-        aria-label={spokenParts.join(', ')}
+        aria-label={accessibleNameParts.join(', ')}
         style={styles.summary}
         onPress={() => onOpenMuseum(museum.id)}
       >
-        <Text variant="rowTitle" style={styles.besideButton}>
+        <Text variant="rowTitle" style={styles.indentedText}>
           {museum.name}
         </Text>
-        <Text variant="secondary" style={styles.besideButton}>
+        <Text variant="secondary" style={styles.indentedText}>
           {position}
         </Text>
         <ArrivalSummary entry={entry} statusText={statusText} />
@@ -66,6 +66,6 @@ export const CorridorRow = memo(function CorridorRow({
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.card, paddingRight: spacing.gutter },
   summary: { flex: 1, gap: 1, paddingTop: spacing.xs, paddingBottom: spacing.gutter },
-  besideButton: { marginRight: 50 },
+  indentedText: { marginRight: 50 },
   button: { position: 'absolute', top: 0, right: 0 },
 });

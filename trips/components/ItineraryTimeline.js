@@ -30,15 +30,15 @@ function LegRow({ leg, from, to }) {
   const units = useUnits();
   return (
     <TimelineRow>
-      <Text variant="secondary" style={styles.legText}>
-        {formatDrive(leg, units)}
-      </Text>
-      <TextButton
-        label="Directions"
-        aria-label={`Directions to ${to.name ?? to.label}`}
-        style={styles.legButton}
-        onPress={() => openDirections({ from, to })}
-      />
+      <View style={styles.leg}>
+        <Text variant="secondary">{formatDrive(leg, units)}</Text>
+        <TextButton
+          label="Directions"
+          aria-label={`Directions to ${to.name ?? to.label}`}
+          style={styles.legButton}
+          onPress={() => openDirections({ from, to })}
+        />
+      </View>
     </TimelineRow>
   );
 }
@@ -93,6 +93,14 @@ export function ItineraryTimeline({ trip, plan, stopActions }) {
 const styles = StyleSheet.create({
   endpointPin: { justifyContent: 'center', height: 28 },
   endpointText: { flex: 1, gap: 1, paddingTop: 3 },
-  legText: { flex: 1, alignSelf: 'center' },
-  legButton: { marginVertical: 2, paddingHorizontal: spacing.card },
+  leg: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: 2,
+  },
+  legButton: { paddingRight: spacing.card },
 });

@@ -24,7 +24,7 @@ function formatWaitOption({ date, time }) {
 function VisitStepper({ museumName, visitMinutes, onChange }) {
   return (
     <View style={[styles.control, styles.stepper]}>
-      <Text variant="label" aria-live="polite" style={styles.fill}>
+      <Text variant="label" aria-live="polite" style={styles.controlLabel}>
         {`Visit for ${formatDuration(visitMinutes)}`}
       </Text>
       <IconButton
@@ -56,7 +56,7 @@ function StopCheckbox({ label, isChecked = false, onChange }) {
       style={styles.control}
       onPress={() => onChange(!isChecked)}
     >
-      <Text variant="label" style={styles.fill}>
+      <Text variant="label" style={styles.controlLabel}>
         {label}
       </Text>
       <Icon
@@ -75,7 +75,7 @@ export function StopCard({ stop, isFinal, stopActions }) {
   const updateItem = (changes) => stopActions.updateItem(item, changes);
 
   return (
-    <ListGroup style={[styles.fill, hasScheduleConflict(stop) && styles.conflict]}>
+    <ListGroup style={[styles.card, hasScheduleConflict(stop) && styles.conflict]}>
       <View>
         <Touchable
           testID="itinerary-stop"
@@ -124,7 +124,7 @@ export function StopCard({ stop, isFinal, stopActions }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  card: { flex: 1 },
   conflict: { borderColor: tones.warning.border },
   summary: { gap: 1, padding: spacing.card },
   name: { marginRight: spacing.xl },
@@ -136,5 +136,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.card,
   },
+  controlLabel: { flex: 1, paddingVertical: spacing.sm },
   stepper: { paddingRight: 3 },
 });

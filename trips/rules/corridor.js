@@ -4,7 +4,7 @@ import { memoizeByReference } from '../../common/rules/memoize.js';
 import { MAX_CORRIDOR_KM } from './tripSchema.js';
 
 const INDEX_NODE_SIZE = 8;
-const METERS_PER_KM = 1000;
+const ALONG_ROUTE_DECIMALS = 3;
 
 function convertToUnitVector(lon, lat) {
   const latitudeCosine = Math.cos(lat * RADIANS_PER_DEGREE);
@@ -83,11 +83,7 @@ function locateMuseum({ spatialIndex, segments }, museum, corridorKm) {
   if (offRouteKm > corridorKm) return undefined;
   const alongRouteKm = segment.startKm + getArcLengthKm(segment.from, projection);
   // Rounding makes the museums at one vertex tie, so that a start museum sorts first.
-  return {
-    museum,
-    alongRouteKm: Math.round(alongRouteKm * METERS_PER_KM) / METERS_PER_KM,
-    offRouteKm,
-  };
+  return { museum, alongRouteKm: Number(alongRouteKm.toFixed(ALONG_ROUTE_DECIMALS)), offRouteKm };
 }
 
 export function compareRouteOrder(first, second) {
