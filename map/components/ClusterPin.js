@@ -17,7 +17,7 @@ export function ClusterPin({ count, coveredCount, conditionalCount }) {
   const { foreground, background } = tones[hintBadge?.tone ?? 'neutral'];
 
   return (
-    <View style={styles.frame}>
+    <>
       <View style={[styles.circle, { borderColor: foreground, backgroundColor: background }]}>
         <Text variant="badge" color={colors.text} allowFontScaling={false} style={styles.count}>
           {count > MAX_DISPLAYED_COUNT ? `${Math.floor(count / 1000)}k+` : count}
@@ -28,7 +28,7 @@ export function ClusterPin({ count, coveredCount, conditionalCount }) {
           <Icon name={hintBadge.icon} size={HINT_SIZE} color={foreground} style={styles.glyph} />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
@@ -47,12 +47,6 @@ export function RangePin({ label, coveredCount, conditionalCount }) {
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   circle: {
     width: 36,
     height: 36,
