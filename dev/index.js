@@ -13,6 +13,8 @@ const COVERED_SCREEN_CSS = `[aria-hidden="true"][style*="display: none"] {
   display: flex !important;
   visibility: hidden;
 }`;
+// A mouse drag on a sheet would start a text selection, whose autoscroll moves the sheet.
+const NO_SELECTION_CSS = 'body { user-select: none; }';
 
 installSimulatedLocation();
 openExternalLinksInNewTab();
@@ -26,6 +28,7 @@ function Preview() {
   return (
     <Suspense>
       <style>{COVERED_SCREEN_CSS}</style>
+      <style>{NO_SELECTION_CSS}</style>
       <PreviewApp />
       <FakeDialog />
     </Suspense>
