@@ -95,6 +95,14 @@ function createTransition({ date, dayOffset, weekday }, time) {
   return { date, dayOffset, weekday, time };
 }
 
+/** A closure on the next day ends an overnight window at midnight. */
+function getWindowEnd(museum, week, hoursWindow) {
+  if (!isOvernight(hoursWindow)) return createTransition(week.days[0], hoursWindow.close);
+  const tomorrow = week.days[1];
+  const { closure } = getDaySchedule(museum, tomorrow);
+  return createTransition(tomorrow, closure ? '00:00' : hoursWindow.close);
+}
+
 /** Returns the end of the window that contains `time` today, or undefined if none does. */
 function findClosingTime(museum, week, todaySchedule, time) {
   if (todaySchedule.closure) return undefined;
@@ -103,9 +111,7 @@ function findClosingTime(museum, week, todaySchedule, time) {
     (hoursWindow) =>
       hoursWindow.open <= time && (time < hoursWindow.close || isOvernight(hoursWindow)),
   );
-  if (currentWindow) {
-    return createTransition(week.days[isOvernight(currentWindow) ? 1 : 0], currentWindow.close);
-  }
+  if (currentWindow) return getWindowEnd(museum, week, currentWindow);
   if (!museum.hours.some(isOvernight)) return undefined;
 
   const overnightWindow = getDaySchedule(museum, week.yesterday).windows.find(

@@ -89,6 +89,12 @@ describe('unlisted hours', () => {
 });
 
 describe('closures and holidays', () => {
+  test('a closure on the next day ends an overnight window at midnight', () => {
+    const fields = { hours: createHours({ close: '01:00' }), closures: [{ date: '2027-01-09' }] };
+
+    expect(getStatusText(fields)).toBe('Open until 12 AM');
+  });
+
   test('skips closure dates when it finds the next opening', () => {
     const closures = [{ date: '2027-01-08' }, { date: '2027-01-09' }];
 
