@@ -1,4 +1,5 @@
 export const EARTH_RADIUS_KM = 6371.0088;
+export const METERS_PER_KM = 1000;
 export const KM_PER_MILE = 1.609344;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;

@@ -1,5 +1,6 @@
 import { formatDate } from '../../common/rules/format.js';
 import { formatList } from '../../common/rules/formatList.js';
+import { METERS_PER_KM } from '../../common/rules/geometry.js';
 import { findNearestMuseums } from '../../museums/rules/lookup.js';
 import { CHECK_IN_RADIUS_M } from '../../visits/rules/checkIn.js';
 import { getCoverage, isCoveredStatus, isMembershipExpired } from './coverage.js';
@@ -7,7 +8,6 @@ import { describeCoverage } from './coverageText.js';
 import { selectMembership } from './expiry.js';
 import { isResidenceProgram } from './residencePrograms.js';
 
-const METERS_PER_KM = 1000;
 const MAX_DESK_MUSEUM_COUNT = 10;
 
 /** Returns the museums that a member at `position`, within its accuracy, may be in; nearest first. */

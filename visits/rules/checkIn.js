@@ -1,9 +1,8 @@
-import { getDistanceKm } from '../../common/rules/geometry.js';
+import { METERS_PER_KM, getDistanceKm } from '../../common/rules/geometry.js';
 import { findNearestMuseums } from '../../museums/rules/lookup.js';
 
 export const CHECK_IN_RADIUS_M = 500;
 
-const METERS_PER_KM = 1000;
 // A museum's own coordinates are no more exact than this, so such a fix is treated as exact.
 const NEGLIGIBLE_ERROR_M = 50;
 // How far a `city`-precision museum can be from its coordinates.
