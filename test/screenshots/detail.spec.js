@@ -36,6 +36,7 @@ test('covered museum and its report', async ({ page }) => {
   await captureScreen(page, 'report-too-long');
   await page.getByLabel('Details').fill('It now opens on Tuesdays too.');
   await clickButton(page, 'Review and send');
+  await clickButton(page.getByRole('dialog'), 'Done');
   await getButton(page, 'Send again').scrollIntoViewIfNeeded();
   await captureScreen(page, 'report-submitted');
   await clickButton(page, 'Done');
