@@ -1,3 +1,5 @@
+import { hasCityPrecision } from './geometry.js';
+
 const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
 const EXTENSION_PATTERN = /(?:extension|ext\.?|x|#)\s*(\d+)\s*$/i;
 
@@ -11,7 +13,7 @@ function formatQuery(parameters) {
 
 /** The coordinates of a `city`-precision museum are its town's, so the maps app looks it up. */
 function formatMapLocation(point) {
-  if (point.locationPrecision !== 'city') return `${point.lat},${point.lon}`;
+  if (!hasCityPrecision(point)) return `${point.lat},${point.lon}`;
   return [point.name, point.city, point.region].filter(Boolean).join(', ');
 }
 
@@ -19,7 +21,7 @@ function formatMapLocation(point) {
 function createGeoUrl(point) {
   const removeParentheses = (text) => text.replace(/[()]/g, '');
   const location = removeParentheses(formatMapLocation(point));
-  const label = point.locationPrecision !== 'city' && (point.name ?? point.label);
+  const label = !hasCityPrecision(point) && (point.name ?? point.label);
   return `geo:0,0?${formatQuery({ q: label ? `${location}(${removeParentheses(label)})` : location })}`;
 }
 

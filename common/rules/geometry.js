@@ -14,6 +14,15 @@ export function getDistanceKm(from, to) {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+export function getDistanceM(from, to) {
+  return getDistanceKm(from, to) * METERS_PER_KM;
+}
+
 export function hasCoordinates(point) {
   return Number.isFinite(point?.lat) && Number.isFinite(point?.lon);
+}
+
+/** True for a museum whose coordinates are its town's rather than its building's. */
+export function hasCityPrecision({ locationPrecision }) {
+  return locationPrecision === 'city';
 }

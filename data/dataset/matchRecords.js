@@ -1,4 +1,4 @@
-import { getDistanceKm } from '../../common/rules/geometry.js';
+import { getDistanceKm, hasCityPrecision } from '../../common/rules/geometry.js';
 import { compareText, groupRecords } from '../collections.js';
 import { InputError } from './errors.js';
 import {
@@ -40,9 +40,7 @@ function checkCatalog(catalog) {
 function hasTruncatedCity(record, candidate) {
   const containsCity = (text) =>
     ` ${normalizeName(text)} `.includes(` ${normalizeName(record.city)} `);
-  return (
-    record.locationPrecision === 'city' && containsCity(record.name) && containsCity(candidate.city)
-  );
+  return hasCityPrecision(record) && containsCity(record.name) && containsCity(candidate.city);
 }
 
 /** Returns a function from a roster record to the catalog records of its best kind of match. */

@@ -1,6 +1,7 @@
+import { getDistanceM } from '../../common/rules/geometry.js';
 import { addConnections, createRoadFinder, getOpenEndpoints } from './connections.js';
 import { createGraph } from './graph.js';
-import { findNearestCandidate, getDistanceM, getEndpoints } from './polyline.js';
+import { findNearestCandidate, getEndpoints } from './polyline.js';
 
 // Roads in the source miss each other by up to this much, mostly at state and national borders.
 const MAX_MISALIGNMENT_M = 550;

@@ -1,5 +1,6 @@
+import { getDistanceM } from '../../common/rules/geometry.js';
 import { getCostsFromNode } from './graph.js';
-import { findNearestCandidate, getDistanceM } from './polyline.js';
+import { findNearestCandidate } from './polyline.js';
 
 // A landmark guides a search best when it lies behind an endpoint, so these surround the dense
 // part of the network.

@@ -1,5 +1,10 @@
 import Flatbush from 'flatbush';
-import { getDistanceKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../common/rules/geometry.js';
+import {
+  getDistanceM,
+  KM_PER_DEGREE,
+  METERS_PER_KM,
+  RADIANS_PER_DEGREE,
+} from '../../common/rules/geometry.js';
 import { findMinimumRecord } from '../collections.js';
 
 // Coordinates lie on a grid of about 11 m, so that junctions can be matched by equality.
@@ -19,10 +24,6 @@ export function roundPoint({ lat, lon }) {
 /** Returns an integer that identifies the grid cell of a point. */
 export function getPointKey({ lat, lon }) {
   return convertToGridUnits(lat) * 360 * GRID_UNITS_PER_DEGREE + convertToGridUnits(lon);
-}
-
-export function getDistanceM(from, to) {
-  return getDistanceKm(from, to) * 1000;
 }
 
 export function getSegments(points) {
@@ -91,7 +92,7 @@ export function getBounds(points) {
 }
 
 export function getRadiusBounds({ lat, lon }, radiusM) {
-  const latitudeDelta = radiusM / 1000 / KM_PER_DEGREE;
+  const latitudeDelta = radiusM / METERS_PER_KM / KM_PER_DEGREE;
   const longitudeDelta = latitudeDelta / Math.cos(lat * RADIANS_PER_DEGREE);
   return [lon - longitudeDelta, lat - latitudeDelta, lon + longitudeDelta, lat + latitudeDelta];
 }

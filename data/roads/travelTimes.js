@@ -1,11 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import {
-  createSpatialIndex,
-  getDistanceM,
-  getLengthM,
-  getSegments,
-  interpolatePoint,
-} from './polyline.js';
+import { getDistanceM } from '../../common/rules/geometry.js';
+import { createSpatialIndex, getLengthM, getSegments, interpolatePoint } from './polyline.js';
 import { convertToPoints, isFerry } from './roadLines.js';
 
 // Average speeds without congestion. `costFactor` weights the search and not the reported

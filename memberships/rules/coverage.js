@@ -1,5 +1,5 @@
 import { getDeviceDate } from '../../common/rules/calendar.js';
-import { getDistanceKm, hasCoordinates } from '../../common/rules/geometry.js';
+import { getDistanceKm, hasCityPrecision, hasCoordinates } from '../../common/rules/geometry.js';
 
 // A ZIP code or town centre can be this far from the address that a desk would measure from.
 const APPROXIMATE_POINT_MARGIN_KM = 10;
@@ -33,7 +33,7 @@ function findRestriction(museum, { radiusKm, isDiscretionary }, origin, point) {
   if (!hasCoordinates(point)) return { type: 'missingOrigin', origin, radiusKm };
 
   const distanceKm = getDistanceKm(point, museum);
-  const isApproximate = point.isApproximate || museum.locationPrecision === 'city';
+  const isApproximate = point.isApproximate || hasCityPrecision(museum);
   const marginKm = isApproximate ? APPROXIMATE_POINT_MARGIN_KM : 0;
   if (distanceKm > radiusKm + marginKm) return undefined;
 

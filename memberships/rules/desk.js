@@ -1,6 +1,6 @@
 import { formatDate } from '../../common/rules/format.js';
 import { formatList } from '../../common/rules/formatList.js';
-import { METERS_PER_KM } from '../../common/rules/geometry.js';
+import { hasCityPrecision, METERS_PER_KM } from '../../common/rules/geometry.js';
 import { findNearestMuseums } from '../../museums/rules/lookup.js';
 import { CHECK_IN_RADIUS_M } from '../../visits/rules/checkIn.js';
 import { getCoverage, isCoveredStatus, isMembershipExpired } from './coverage.js';
@@ -16,7 +16,7 @@ export function findDeskMuseums(museums, position) {
   const radiusKm = (CHECK_IN_RADIUS_M + (position.accuracyM ?? 0)) / METERS_PER_KM;
   return findNearestMuseums(museums, position, {
     limit: MAX_DESK_MUSEUM_COUNT,
-    predicate: ({ locationPrecision }) => locationPrecision !== 'city',
+    predicate: (museum) => !hasCityPrecision(museum),
   })
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
     .map(({ museum }) => museum);

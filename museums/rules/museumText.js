@@ -1,4 +1,5 @@
 import { formatDistance } from '../../common/rules/format.js';
+import { hasCityPrecision } from '../../common/rules/geometry.js';
 
 /** Returns "Chicago, IL". */
 export function formatLocality({ city, region }) {
@@ -11,5 +12,5 @@ export function getOriginName(origin) {
 }
 
 export function formatMuseumDistance(museum, distanceKm, units) {
-  return formatDistance(distanceKm, units, { isApproximate: museum.locationPrecision === 'city' });
+  return formatDistance(distanceKm, units, { isApproximate: hasCityPrecision(museum) });
 }

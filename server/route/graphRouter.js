@@ -1,4 +1,5 @@
-import { getDistanceM, getLengthM, removeRepeatedPoints } from '../../data/roads/polyline.js';
+import { getDistanceM } from '../../common/rules/geometry.js';
+import { getLengthM, removeRepeatedPoints } from '../../data/roads/polyline.js';
 import { getPointsBetween } from './edgeGeometry.js';
 import { createLegFinder } from './pathSearch.js';
 import {

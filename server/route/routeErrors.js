@@ -1,3 +1,4 @@
+import { METERS_PER_KM } from '../../common/rules/geometry.js';
 import { HttpError } from '../HttpError.js';
 
 const MAX_ROUTE_DISTANCE_KM = 3000;
@@ -16,5 +17,5 @@ export function createNoRoadNearbyError(parameterName = 'start or end') {
 }
 
 export function assertWithinDistanceLimit(distanceM) {
-  if (distanceM > MAX_ROUTE_DISTANCE_KM * 1000) throw createRouteTooLongError();
+  if (distanceM > MAX_ROUTE_DISTANCE_KM * METERS_PER_KM) throw createRouteTooLongError();
 }

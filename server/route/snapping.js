@@ -1,7 +1,7 @@
+import { getDistanceM } from '../../common/rules/geometry.js';
 import {
   createSpatialIndex,
   findNearestCandidate,
-  getDistanceM,
   getLengthM,
   getRadiusBounds,
   projectOntoPolyline,

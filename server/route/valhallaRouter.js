@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { z } from 'zod';
-import { getDistanceM } from '../../data/roads/polyline.js';
+import { getDistanceM } from '../../common/rules/geometry.js';
 import { HttpError } from '../HttpError.js';
 import {
   assertWithinDistanceLimit,

@@ -2,7 +2,7 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { getZonedDateTime, MS_PER_MINUTE } from '../../common/rules/calendar.js';
-import { getDistanceKm } from '../../common/rules/geometry.js';
+import { getDistanceKm, METERS_PER_KM } from '../../common/rules/geometry.js';
 import { getOpenStatus } from '../../museums/rules/hours.js';
 import { getRouteLengthKm } from './corridor.js';
 
@@ -81,7 +81,7 @@ function scheduleVisit(museum, item, earliestArrivalAt) {
  */
 export function scheduleTrip({ trip, locations, departureDate }) {
   const itemsByMuseumId = new Map(trip.itineraryItems.map((item) => [item.museumId, item]));
-  const totalKm = trip.distanceM / 1000;
+  const totalKm = trip.distanceM / METERS_PER_KM;
   // The simplified line is slightly shorter than the road.
   const roadKmPerLineKm = totalKm / (getRouteLengthKm(trip.geometry) || 1);
   const routeMinutesPerKm = trip.durationS / 60 / (totalKm || 1);

@@ -8,6 +8,7 @@ import {
   formatDate,
   formatDistance,
 } from '../../common/rules/format.js';
+import { hasCityPrecision, METERS_PER_KM } from '../../common/rules/geometry.js';
 
 const DAYS_PER_WEEK = 7;
 const ON_ROUTE_RADIUS_KM = 0.15;
@@ -34,7 +35,7 @@ export function formatTripTitle({ startLabel, endLabel }) {
 }
 
 function formatOffRouteDistance({ museum, offRouteKm }, units) {
-  if (museum.locationPrecision === 'city') {
+  if (hasCityPrecision(museum)) {
     return `${formatDistance(offRouteKm, units, { isApproximate: true })} off route`;
   }
   if (offRouteKm < ON_ROUTE_RADIUS_KM) return 'on the route';
@@ -75,5 +76,5 @@ export function formatDeparture(departureDate, now) {
 }
 
 export function formatRouteSummary({ distanceM, durationS }, units) {
-  return formatDrive({ distanceKm: distanceM / 1000, minutes: durationS / 60 }, units);
+  return formatDrive({ distanceKm: distanceM / METERS_PER_KM, minutes: durationS / 60 }, units);
 }

@@ -1,4 +1,4 @@
-import { METERS_PER_KM, getDistanceKm } from '../../common/rules/geometry.js';
+import { getDistanceM, hasCityPrecision } from '../../common/rules/geometry.js';
 import { findNearestMuseums } from '../../museums/rules/lookup.js';
 
 export const CHECK_IN_RADIUS_M = 500;
@@ -8,20 +8,12 @@ const NEGLIGIBLE_ERROR_M = 50;
 // How far a `city`-precision museum can be from its coordinates.
 const CITY_RADIUS_M = 10_000;
 
-function getDistanceM(position, museum) {
-  return getDistanceKm(position, museum) * METERS_PER_KM;
-}
-
 /** Returns `inside` or `outside`, or `uncertain` if the accuracy circle crosses the radius. */
 function classifyProximity(position, museum) {
   const errorM = position.accuracyM > NEGLIGIBLE_ERROR_M ? position.accuracyM : 0;
   const distanceM = getDistanceM(position, museum);
   if (distanceM + errorM <= CHECK_IN_RADIUS_M) return 'inside';
   return distanceM - errorM > CHECK_IN_RADIUS_M ? 'outside' : 'uncertain';
-}
-
-function hasExactLocation({ locationPrecision }) {
-  return locationPrecision !== 'city';
 }
 
 function decideMuseumCheckIn(position, museum) {
@@ -38,12 +30,12 @@ function decideMuseumCheckIn(position, museum) {
 export function decideCheckIn({ museums, position, museum }) {
   const [nearest] = findNearestMuseums(museums, position, {
     limit: 1,
-    predicate: hasExactLocation,
+    predicate: (candidate) => !hasCityPrecision(candidate),
   });
   const nearestDecision = decideMuseumCheckIn(position, nearest?.museum);
   if (!museum) return nearestDecision;
 
-  if (!hasExactLocation(museum) && getDistanceM(position, museum) <= CITY_RADIUS_M) {
+  if (hasCityPrecision(museum) && getDistanceM(position, museum) <= CITY_RADIUS_M) {
     return { status: 'approximateMuseum', museum };
   }
   const decision = decideMuseumCheckIn(position, museum);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../common/components/Text.js';
+import { hasCityPrecision } from '../../../common/rules/geometry.js';
 import { spacing, typography } from '../../../common/theme.js';
 import { useOrigin } from '../../../map/hooks/useLocation.js';
 import { useUnits } from '../../../settings/hooks/useSettings.js';
@@ -16,9 +17,7 @@ export function TitleSection({ museum }) {
       <Text variant="secondary" selectable style={styles.address}>
         {describeLocation(museum, origin, units)}
       </Text>
-      {museum.locationPrecision === 'city' && (
-        <Text variant="secondary">The map pin is approximate.</Text>
-      )}
+      {hasCityPrecision(museum) && <Text variant="secondary">The map pin is approximate.</Text>}
     </View>
   );
 }
