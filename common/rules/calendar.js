@@ -5,6 +5,11 @@ import { memoizeByReference } from './memoize.js';
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+export const DAYS_PER_WEEK = 7;
+/** The reference year of an `MM-DD` date, in which February 29 is valid. */
+export const LEAP_YEAR = 2024;
 export const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
@@ -14,6 +19,11 @@ export const WEEKDAY_NAMES = [
   'Friday',
   'Saturday',
 ];
+
+/** Converts a 24-hour `HH:MM` `time` to minutes since midnight. */
+export function getMinuteOfDay(time) {
+  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
+}
 
 /** Returns the `YYYY-MM-DD` date of a `Date` in the device's time zone. */
 export const getDeviceDate = memoizeByReference((instant) =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LEAP_YEAR } from '../../common/rules/calendar.js';
 import { latitudeSchema, longitudeSchema } from '../../common/rules/pointSchema.js';
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
 
@@ -17,7 +18,6 @@ export const LOCATION_PRECISIONS = ['building', 'city'];
 
 // z.url() needs the URL class, which is a slow polyfill on Hermes and absent from JavaScriptCore.
 const HTTP_URL_PATTERN = /^https?:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i;
-const LEAP_YEAR = 2024;
 // A longer name or city would be refused by the membership form and by `POST /pass`.
 const MAX_NAME_LENGTH = 120;
 

@@ -1,11 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
-import { getDeviceDate, getZonedDateTime } from '../../common/rules/calendar.js';
+import { DAYS_PER_WEEK, getDeviceDate, getZonedDateTime } from '../../common/rules/calendar.js';
 import { HOLIDAYS_BY_AREA, UNIVERSAL_HOLIDAYS } from '../../data/holidays.js';
 
 const STALE_HOURS_AGE_MONTHS = 18;
-const DAYS_PER_WEEK = 7;
 const NO_WINDOWS = [];
 
 // Every museum in a list shares the same few local dates, so each week is computed once.

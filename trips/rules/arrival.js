@@ -1,4 +1,4 @@
-import { getZonedDateTime } from '../../common/rules/calendar.js';
+import { getMinuteOfDay, getZonedDateTime, MINUTES_PER_DAY } from '../../common/rules/calendar.js';
 import {
   getCoverage,
   isCoveredStatus,
@@ -7,16 +7,13 @@ import {
 import { getOpenStatus } from '../../museums/rules/hours.js';
 import { DEFAULT_VISIT_MINUTES } from './tripSchema.js';
 
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1440;
 // Last admission is commonly 30 minutes before closing, and traffic and breaks lengthen a leg.
 const LAST_ADMISSION_MINUTES = 30;
 const LEG_DELAY_FRACTION = 0.1;
 const TYPICAL_HOURS = { open: '09:00', close: '17:00' };
 
 function convertToMinutes({ time, dayOffset = 0 }) {
-  const [hour, minute] = time.split(':');
-  return dayOffset * MINUTES_PER_DAY + Number(hour) * MINUTES_PER_HOUR + Number(minute);
+  return dayOffset * MINUTES_PER_DAY + getMinuteOfDay(time);
 }
 
 function getMinutesUntilClosing({ closesAt }, localArrival) {

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { getDeviceDate } from '../../common/rules/calendar.js';
+import { DAYS_PER_WEEK, getDeviceDate } from '../../common/rules/calendar.js';
 import {
   convertKmToUnits,
   formatClockTime,
@@ -10,7 +10,6 @@ import {
 } from '../../common/rules/format.js';
 import { hasCityPrecision, METERS_PER_KM } from '../../common/rules/geometry.js';
 
-const DAYS_PER_WEEK = 7;
 const ON_ROUTE_RADIUS_KM = 0.15;
 
 /** Returns "45 min", "2 h" or "4 h 40 min". */

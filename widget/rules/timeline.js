@@ -1,6 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { getZonedDateTime, MS_PER_DAY, MS_PER_MINUTE } from '../../common/rules/calendar.js';
+import {
+  getMinuteOfDay,
+  getZonedDateTime,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+} from '../../common/rules/calendar.js';
 import { REFRESH_INTERVAL_MS } from './widgetConfig.js';
 import { createStaleWidgetModel, createWidgetModel, NO_LOCATION_MODEL } from './widgetModel.js';
 
@@ -8,14 +13,9 @@ import { createStaleWidgetModel, createWidgetModel, NO_LOCATION_MODEL } from './
 export const MAX_ENTRY_COUNT = 128;
 const PERIODIC_DURATION_MS = 2 * MS_PER_DAY;
 const TIMELINE_DURATION_MS = 7 * MS_PER_DAY;
-const MINUTES_PER_HOUR = 60;
 // The date or the UTC offset can change at these local times. Stopping at each of them means that
 // no step spans a daylight saving change, so minutes on the clock equal elapsed minutes.
 const CLOCK_CHANGE_TIMES = ['01:00', '02:00', '03:00', '04:00', '24:00'];
-
-function getMinuteOfDay(time) {
-  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
-}
 
 function roundDownTimestamp(timestamp, intervalMs) {
   return timestamp - (timestamp % intervalMs);

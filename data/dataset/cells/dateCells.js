@@ -2,10 +2,10 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
+import { LEAP_YEAR } from '../../../common/rules/calendar.js';
 import { CellError } from '../errors.js';
 
 export const ISO_DATE_FORMAT = 'yyyy-MM-dd';
-const LEAP_YEAR = 2024;
 
 const DATE_FORMATS = ['y M d', 'M d y', 'd M y', 'MMMM d y', 'd MMMM y'];
 // Spreadsheets save a typed "Dec 25" as "25-Dec".

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../../../common/rules/calendar.js';
 import { CellError } from '../errors.js';
 import { findMonthDayRange, isInMonthDayRange, normalizeRanges } from './dateCells.js';
 import { parseTimeRange, TIME_RANGE_SOURCE } from './timeRange.js';
@@ -11,7 +12,6 @@ const WEEKDAY_PATTERNS = [
   /^fri(?:days?)?$/,
   /^sat(?:urdays?)?$/,
 ];
-const DAYS_PER_WEEK = WEEKDAY_PATTERNS.length;
 const NAMED_DAY_RANGES = new Map([
   ['daily', 'sun-sat'],
   ['every day', 'sun-sat'],

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../common/rules/calendar.js';
 import { CellError } from '../errors.js';
 
 const TIME_SOURCE = String.raw`(?:noon|midnight|\d{1,2}(?:[:.]\d{2})?(?: ?[ap]\.?m\b\.?)?)`;
@@ -5,8 +6,6 @@ export const TIME_RANGE_SOURCE = `${TIME_SOURCE}-${TIME_SOURCE}`;
 
 const TIME_PATTERN = /^(?<hour>\d+)(?:[:.](?<minute>\d+))? ?(?<meridiem>[ap])?/;
 const NAMED_TIMES = { noon: '12pm', midnight: '24:00' };
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const EARLIEST_OPENING_HOUR = 5;
 const EARLIEST_AMBIGUOUS_OPENING_HOUR = 7;
 
