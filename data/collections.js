@@ -26,8 +26,3 @@ export function findNearestRecord(point, records) {
   const record = findMinimumRecord(records, (candidate) => getDistanceKm(point, candidate));
   return { record, distanceKm: record ? getDistanceKm(point, record) : Infinity };
 }
-
-/** Compares by code unit, so that the order does not depend on the machine's locale. */
-export function compareText(first, second) {
-  return Number(first > second) - Number(first < second);
-}

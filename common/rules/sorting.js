@@ -14,3 +14,9 @@ export function sortByNumber(items, getKey) {
   packedEntries.sort();
   return items.map((_, rank) => items[packedEntries[rank] % length]);
 }
+
+/** Compares by code unit, so that the order does not depend on the locale. */
+export function compareText(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

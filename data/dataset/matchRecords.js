@@ -1,5 +1,6 @@
 import { getDistanceKm, hasCityPrecision } from '../../common/rules/geometry.js';
-import { compareText, groupRecords } from '../collections.js';
+import { compareText } from '../../common/rules/sorting.js';
+import { groupRecords } from '../collections.js';
 import { InputError } from './errors.js';
 import {
   generateId,

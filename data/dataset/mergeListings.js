@@ -1,5 +1,6 @@
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
-import { compareText, groupRecords } from '../collections.js';
+import { compareText } from '../../common/rules/sorting.js';
+import { groupRecords } from '../collections.js';
 
 const RESTRICTION_TERMS = ['radiusMi', 'isDiscretionary', 'requiresProofOfResidence'];
 

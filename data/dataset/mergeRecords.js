@@ -1,8 +1,9 @@
 import { find as findTimeZones } from 'geo-tz';
 
 import { getDistanceKm } from '../../common/rules/geometry.js';
+import { compareText } from '../../common/rules/sorting.js';
 import { museumSchema } from '../../museums/rules/datasetSchema.js';
-import { compareText, groupRecords } from '../collections.js';
+import { groupRecords } from '../collections.js';
 import { findProbableDuplicates } from './findProbableDuplicates.js';
 import { inferCategory } from './inferCategory.js';
 import { markConflictingDuplicates } from './markConflictingDuplicates.js';

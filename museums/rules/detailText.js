@@ -3,13 +3,18 @@ import { getZonedDateTime } from '../../common/rules/calendar.js';
 import { convertKmToUnits, formatClockTime } from '../../common/rules/format.js';
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { describeOpenStatus } from './hoursText.js';
-import { formatLocality, formatMuseumDistance, getOriginName } from './museumText.js';
+import {
+  formatAddress,
+  formatLocality,
+  formatMuseumDistance,
+  getOriginName,
+} from './museumText.js';
 
 const ORIGIN_NAMES = { homeMuseum: 'your home museum', residence: 'your own home' };
 
 /** Returns the address and, given an `origin`, the distance from it. */
 export function describeLocation(museum, origin, units) {
-  const address = [museum.address, formatLocality(museum)].filter(Boolean).join(', ');
+  const address = formatAddress(museum);
   if (!origin) return address;
   const distance = formatMuseumDistance(museum, getDistanceKm(origin, museum), units);
   const originName = getOriginName(origin);

@@ -6,6 +6,10 @@ export function formatLocality({ city, region }) {
   return [city, region].filter(Boolean).join(', ');
 }
 
+export function formatAddress(museum) {
+  return [museum.address, formatLocality(museum)].filter(Boolean).join(', ');
+}
+
 /** Returns the name of a result of `useOrigin`, or undefined for the current position or none. */
 export function getOriginName(origin) {
   return origin?.isStale ? 'your last location' : origin?.label;

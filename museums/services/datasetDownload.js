@@ -1,13 +1,10 @@
 import { apiClient } from '../../common/services/apiClient.js';
+import { yieldToEventLoop } from '../../common/services/eventLoop.js';
 import { MAX_DATASET_BYTES, parseDatasetDownload } from '../rules/datasetUpdate.js';
 
 // The system's HTTP cache would echo the server's ETag, which a server could make unique to one
 // device. A request that has its own condition bypasses that cache on iOS and Android.
 const REQUEST_HEADERS = { 'If-None-Match': '"none"' };
-
-function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /**
  * Resolves to a result of `parseDatasetDownload`, to a `status` of `tooLarge` or `stalled`, or to

@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { unzipSync } from 'fflate';
 import archiveModule from '../../assets/offlineTiles.zip';
+import { yieldToEventLoop } from '../../common/services/eventLoop.js';
 
 const ROOT_DIRECTORY_NAME = 'offline-tiles';
 const COMPLETION_FILE_NAME = 'complete';
@@ -9,8 +10,6 @@ const COMPLETION_FILE_NAME = 'complete';
 const WRITE_BATCH_SIZE = 12;
 
 let pendingInstallation = null;
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 async function unpackArchive(asset, directory) {
   await asset.downloadAsync();

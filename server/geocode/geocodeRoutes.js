@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { countCharacters } from '../../common/rules/text.js';
+import { MAX_PLACE_QUERY_LENGTH } from '../../map/rules/placeSchema.js';
 import { parseInput } from '../parseInput.js';
 import { loadGazetteer } from './gazetteer.js';
 import { geocodeQuery } from './geocodeQuery.js';
-
-const MAX_QUERY_LENGTH = 200;
 
 const querySchema = z.object({
   q: z
@@ -13,8 +12,8 @@ const querySchema = z.object({
     .trim()
     .min(1, 'Must not be empty.')
     .refine(
-      (text) => countCharacters(text) <= MAX_QUERY_LENGTH,
-      `Must be at most ${MAX_QUERY_LENGTH} characters.`,
+      (text) => countCharacters(text) <= MAX_PLACE_QUERY_LENGTH,
+      `Must be at most ${MAX_PLACE_QUERY_LENGTH} characters.`,
     ),
 });
 

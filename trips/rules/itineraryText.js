@@ -1,7 +1,7 @@
 import { formatClockTime, formatCount } from '../../common/rules/format.js';
 import { CONFIRM_NOTICE } from '../../common/rules/notices.js';
 import { COVERAGE_BADGES } from '../../memberships/rules/coverageBadges.js';
-import { formatLocality } from '../../museums/rules/museumText.js';
+import { formatAddress } from '../../museums/rules/museumText.js';
 import {
   describeArrivalStatus,
   formatDestinationTime,
@@ -27,7 +27,7 @@ function formatStop(stop, index) {
   const { label, detail } = describeArrivalStatus(stop);
   return [
     `${index + 1}. ${museum.name}`,
-    [museum.address, formatLocality(museum)].filter(Boolean).join(', '),
+    formatAddress(museum),
     formatVisitPeriod(stop),
     `${label}${detail} · ${COVERAGE_BADGES[coverageStatus].label}`,
     ...getArrivalNotes(stop),

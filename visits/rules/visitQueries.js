@@ -1,21 +1,17 @@
 import { getZonedDateTime } from '../../common/rules/calendar.js';
-
-function compareDescending(first, second) {
-  if (first === second) return 0;
-  return first < second ? 1 : -1;
-}
+import { compareText } from '../../common/rules/sorting.js';
 
 // Ids break ties, so that the displayed order never depends on the stored order.
 function compareVisits(first, second) {
   return (
-    compareDescending(first.localDate, second.localDate) ||
-    compareDescending(first.checkedInAt, second.checkedInAt) ||
-    compareDescending(first.id, second.id)
+    compareText(second.localDate, first.localDate) ||
+    compareText(second.checkedInAt, first.checkedInAt) ||
+    compareText(second.id, first.id)
   );
 }
 
 function compareListEntries(first, second) {
-  return compareDescending(first.addedAt, second.addedAt) || compareDescending(first.id, second.id);
+  return compareText(second.addedAt, first.addedAt) || compareText(second.id, first.id);
 }
 
 /** Returns the `YYYY-MM-DD` date at `museum` for the `Date` `now`. */
