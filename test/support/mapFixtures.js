@@ -12,13 +12,13 @@ export function createMarker(overrides = {}) {
 
 /** Returns `count` markers within `spanDegrees` around Chicago, densest at the center. */
 export function createMarkers({ count, spanDegrees, seed = 1 }) {
-  const random = createRandom(seed);
+  const getRandom = createRandom(seed);
   return Array.from({ length: count }, (_, index) => {
-    const scale = spanDegrees * random();
+    const scale = spanDegrees * getRandom();
     return createMarker({
       id: `m-${index}`,
-      lat: CHICAGO.lat + (random() - 0.5) * scale,
-      lon: CHICAGO.lon + (random() - 0.5) * scale,
+      lat: CHICAGO.lat + (getRandom() - 0.5) * scale,
+      lon: CHICAGO.lon + (getRandom() - 0.5) * scale,
       coverageStatus: index % 2 === 0 ? 'covered' : 'notCovered',
     });
   });

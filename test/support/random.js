@@ -6,3 +6,7 @@ export function createRandom(seed) {
   const generator = mersenne(seed);
   return () => uniformFloat64(generator);
 }
+
+export function pickRandomItem(items, getRandom) {
+  return items[Math.floor(getRandom() * items.length)];
+}

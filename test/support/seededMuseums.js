@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { createRandom } from './random.js';
+import { createRandom, pickRandomItem } from './random.js';
 
 const MAX_OFFSET_DEGREES = 0.6;
 
@@ -9,10 +9,10 @@ export function readCatalogMuseums() {
 }
 
 /** Returns fictional museums with the catalog's distribution of names, locations and hours. */
-export function createSeededMuseums(museumCount, seed = 1) {
+function createSeededMuseums(museumCount, seed = 1) {
   const catalogMuseums = readCatalogMuseums();
   const getRandom = createRandom(seed);
-  const pickMuseum = () => catalogMuseums[Math.floor(getRandom() * catalogMuseums.length)];
+  const pickMuseum = () => pickRandomItem(catalogMuseums, getRandom);
   const shiftDegrees = (degrees) =>
     Number((degrees + (getRandom() * 2 - 1) * MAX_OFFSET_DEGREES).toFixed(4));
 
