@@ -8,7 +8,7 @@ import { formatReport } from './dataset/formatReport.js';
 import { listCatalogPaths } from './dataset/readSources.js';
 
 const USAGE = 'Usage: npm run data:build -- [roster.csv ...] [--output dataset.json]';
-const MAX_PRINTED_PROBLEM_COUNT = 50;
+const MAX_PRINTED_ERROR_COUNT = 50;
 
 function parseArguments() {
   try {
@@ -48,8 +48,8 @@ try {
   console.log(values.help ? USAGE : buildDataset(positionals, values.output));
 } catch (error) {
   if (!(error instanceof InputError) && !error.syscall) throw error;
-  const problems = error.problems ?? [error.message];
-  console.error(problems.slice(0, MAX_PRINTED_PROBLEM_COUNT).join('\n'));
-  console.error(`\nErrors: ${problems.length}. No output was written.`);
+  const errorMessages = error.errorMessages ?? [error.message];
+  console.error(errorMessages.slice(0, MAX_PRINTED_ERROR_COUNT).join('\n'));
+  console.error(`\nErrors: ${errorMessages.length}. No output was written.`);
   process.exitCode = 1;
 }

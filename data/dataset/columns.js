@@ -38,10 +38,10 @@ export function getCountry(values) {
 }
 
 function parseRowClosures(text, values) {
-  const evidenceDate = values.hours_updated_at ?? values.updated_at;
+  const sourceDate = values.hours_updated_at ?? values.updated_at;
   // The missing date is reported in its own column.
-  if (!evidenceDate) return [];
-  const firstYear = new Date(evidenceDate).getUTCFullYear();
+  if (!sourceDate) return [];
+  const firstYear = new Date(sourceDate).getUTCFullYear();
   return parseClosures(text, { firstYear, country: getCountry(values) });
 }
 

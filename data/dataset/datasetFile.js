@@ -24,10 +24,13 @@ export function readDataset(filePath) {
  */
 export function getDataVersion({ museums, knownDatasets, now }) {
   const getTime = ({ dataVersion }) => Date.parse(dataVersion);
-  const [newest] = knownDatasets.toSorted((first, second) => getTime(second) - getTime(first));
-  if (!newest) return now.toISOString();
-  if (JSON.stringify(newest.museums) === JSON.stringify(museums)) return newest.dataVersion;
-  return new Date(Math.max(now.getTime(), getTime(newest) + VERSION_STEP_MS)).toISOString();
+  const [newestDataset] = knownDatasets.toSorted(
+    (first, second) => getTime(second) - getTime(first),
+  );
+  if (!newestDataset) return now.toISOString();
+  if (JSON.stringify(newestDataset.museums) === JSON.stringify(museums))
+    return newestDataset.dataVersion;
+  return new Date(Math.max(now.getTime(), getTime(newestDataset) + VERSION_STEP_MS)).toISOString();
 }
 
 /** Puts one museum on each line, so that a diff shows which museums changed. */

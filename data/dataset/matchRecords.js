@@ -20,8 +20,8 @@ function listNameEntries(record) {
 }
 
 function findRepeatedRecords(catalog, column, getKey) {
-  return [...groupRecords(catalog, getKey).values()].flatMap(([first, ...repeats]) =>
-    repeats.map(
+  return [...groupRecords(catalog, getKey).values()].flatMap(([first, ...duplicateRecords]) =>
+    duplicateRecords.map(
       (record) =>
         `${record.location}, column ${column}, value "${record[column]}": ` +
         `${first.location} has the same ${column}. Keep one row per museum.`,
@@ -30,11 +30,11 @@ function findRepeatedRecords(catalog, column, getKey) {
 }
 
 function checkCatalog(catalog) {
-  const problems = [
+  const errorMessages = [
     ...findRepeatedRecords(catalog, 'id', ({ id }) => id),
     ...findRepeatedRecords(catalog, 'name', getMatchKey),
   ];
-  if (problems.length > 0) throw new InputError(problems);
+  if (errorMessages.length > 0) throw new InputError(errorMessages);
 }
 
 // "Laguna Art Museum" in "Laguna" is the one in Laguna Beach, wherever its centroid was geocoded.
@@ -156,7 +156,7 @@ export function matchRecords(catalog, rosters) {
     groupsById.get(id).rosterRecords.push(record);
   }
   const groups = [...groupsById.values()].sort((first, second) => compareText(first.id, second.id));
-  const problems = [...groups.flatMap(findIdConflicts), ...groups.flatMap(findSiteConflicts)];
-  if (problems.length > 0) throw new InputError(problems);
+  const errorMessages = [...groups.flatMap(findIdConflicts), ...groups.flatMap(findSiteConflicts)];
+  if (errorMessages.length > 0) throw new InputError(errorMessages);
   return { groups, warnings };
 }

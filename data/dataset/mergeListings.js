@@ -36,9 +36,11 @@ function listStatements({ catalogRecord, rosterRecords }, program, rosterScopes)
 
 // The catalog wins a tie; rosters of one date are combined.
 function getDecidingListings(statements) {
-  const [newest] = statements;
-  if (newest?.isCatalog) return newest.listings;
-  return statements.filter(({ date }) => date === newest.date).flatMap(({ listings }) => listings);
+  const [newestStatement] = statements;
+  if (newestStatement?.isCatalog) return newestStatement.listings;
+  return statements
+    .filter(({ date }) => date === newestStatement.date)
+    .flatMap(({ listings }) => listings);
 }
 
 // Only files that have the term's column decide it.

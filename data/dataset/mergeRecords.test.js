@@ -7,8 +7,8 @@ import { createCsv, createRow } from '../../test/support/rosterFixtures.js';
 import { mergeRecords } from './mergeRecords.js';
 import { parseCsvRecords } from './parseCsvRecords.js';
 
-const NEWER = { updated_at: '2026-12-01' };
-const OLDER = { updated_at: '2026-03-01' };
+const NEWER_ROW = { updated_at: '2026-12-01' };
+const OLDER_ROW = { updated_at: '2026-03-01' };
 
 function parseRows(overrideList, filePath, isCatalog) {
   if (overrideList.length === 0) return [];
@@ -106,15 +106,20 @@ describe('participation', () => {
   const OTHER_ROAM_ROW = { name: 'Other', programs: 'ROAM' };
 
   for (const [title, programs, roster, expectedPrograms] of [
-    ['a newer roster adds a program', 'NARM', [{ ...NEWER, programs: 'ROAM' }], 'NARM ROAM'],
-    ['a newer roster keeps a program that it does not cover', 'NARM ASTC', [NEWER], 'NARM ASTC'],
+    ['a newer roster adds a program', 'NARM', [{ ...NEWER_ROW, programs: 'ROAM' }], 'NARM ROAM'],
+    [
+      'a newer roster keeps a program that it does not cover',
+      'NARM ASTC',
+      [NEWER_ROW],
+      'NARM ASTC',
+    ],
     [
       'a newer roster removes a program that it covers',
       'NARM ROAM',
-      [NEWER, OTHER_ROAM_ROW],
+      [NEWER_ROW, OTHER_ROAM_ROW],
       'NARM',
     ],
-    ['an older roster adds nothing', 'NARM', [{ ...OLDER, programs: 'ROAM' }], 'NARM'],
+    ['an older roster adds nothing', 'NARM', [{ ...OLDER_ROW, programs: 'ROAM' }], 'NARM'],
     ['the catalog wins a tie', 'NARM', [{ programs: 'NARM ROAM' }], 'NARM'],
   ]) {
     test(title, () => {
@@ -125,20 +130,20 @@ describe('participation', () => {
   test('a roster that covers a program in Canada only keeps it in the US', () => {
     const canadianRow = { ...OTHER_ROAM_ROW, region: 'ON', country: 'CA' };
 
-    const museum = getMuseum([{ programs: 'NARM ROAM' }], [NEWER, canadianRow]);
+    const museum = getMuseum([{ programs: 'NARM ROAM' }], [NEWER_ROW, canadianRow]);
 
     assert.deepEqual(museum.programs, ['NARM', 'ROAM']);
   });
 
   test('a museum absent from a newer roster is kept and reported', () => {
-    const { museums, unlistedRecords } = mergeRows([{}], [{ ...NEWER, name: 'Other' }]);
+    const { museums, unlistedRecords } = mergeRows([{}], [{ ...NEWER_ROW, name: 'Other' }]);
 
     assert.deepEqual([museums[0].programs, unlistedRecords[0].id], [['NARM'], 'lakeside-il']);
   });
 
   test('a newer roster confirms an unconfirmed listing', () => {
     const catalog = [{ programs: 'CAMM', unconfirmed_programs: 'CAMM' }];
-    const roster = [{ ...NEWER, programs: 'CAMM' }];
+    const roster = [{ ...NEWER_ROW, programs: 'CAMM' }];
 
     assert.equal(getMuseum(catalog).benefits[0].isUnconfirmed, true);
     assert.equal(getMuseum(catalog, roster).benefits[0].isUnconfirmed, undefined);
@@ -146,31 +151,34 @@ describe('participation', () => {
 
   test('a newer roster replaces a radius', () => {
     assert.deepEqual(
-      getRadii([{ narm_radius_mi: 50 }], [{ ...NEWER, narm_radius_mi: 15 }]),
+      getRadii([{ narm_radius_mi: 50 }], [{ ...NEWER_ROW, narm_radius_mi: 15 }]),
       [24.14],
     );
   });
 
   test('a blank radius in a newer roster clears the radius', () => {
-    assert.deepEqual(getRadii([{ narm_radius_mi: 15 }], [{ ...NEWER, narm_radius_mi: '' }]), []);
+    assert.deepEqual(
+      getRadii([{ narm_radius_mi: 15 }], [{ ...NEWER_ROW, narm_radius_mi: '' }]),
+      [],
+    );
   });
 
   test('a newer roster without restriction columns keeps the known restrictions', () => {
     const catalog = [{ narm_radius_mi: 15, narm_discretionary: 'yes' }];
 
-    assert.deepEqual(getRadii(catalog, [NEWER]), [24.14, 80.467]);
+    assert.deepEqual(getRadii(catalog, [NEWER_ROW]), [24.14, 80.467]);
   });
 
   test('a NARM roster does not clear the ASTC proof of residence', () => {
     const catalog = [{ programs: 'NARM ASTC', requires_proof_of_residence: 'yes' }];
 
-    const museum = getMuseum(catalog, [{ ...NEWER, requires_proof_of_residence: '' }]);
+    const museum = getMuseum(catalog, [{ ...NEWER_ROW, requires_proof_of_residence: '' }]);
 
     assert.equal(museum.requiresProofOfResidence, true);
   });
 
   test('duplicates in a roster combine their programs and keep the radius', () => {
-    const roster = [{ ...OLDER, narm_radius_mi: 15 }, {}, { ...NEWER, programs: 'ROAM' }];
+    const roster = [{ ...OLDER_ROW, narm_radius_mi: 15 }, {}, { ...NEWER_ROW, programs: 'ROAM' }];
 
     assert.deepEqual(getMuseum([], roster).programs, ['NARM', 'ROAM']);
     assert.deepEqual(getRadii([], roster), [24.14]);
@@ -179,24 +187,24 @@ describe('participation', () => {
   test('a permanently closed catalog museum stays out of a newer roster', () => {
     const closedRow = { permanently_closed: 'yes', lat: '', lon: '', programs: '' };
 
-    assert.deepEqual(getIds([closedRow], [NEWER]), []);
+    assert.deepEqual(getIds([closedRow], [NEWER_ROW]), []);
   });
 
   test('a catalog museum with an omitted_reason stays out of a newer roster', () => {
     const omittedRow = { omitted_reason: 'Closed for renovation.', lat: '', lon: '', programs: '' };
 
-    assert.deepEqual(getIds([omittedRow], [NEWER]), []);
+    assert.deepEqual(getIds([omittedRow], [NEWER_ROW]), []);
   });
 
   test('only a newer roster closes a catalog museum', () => {
-    assert.deepEqual(getIds([{}], [{ ...NEWER, permanently_closed: 'yes' }]), []);
-    assert.deepEqual(getIds([{}], [{ ...OLDER, permanently_closed: 'yes' }]), ['lakeside-il']);
+    assert.deepEqual(getIds([{}], [{ ...NEWER_ROW, permanently_closed: 'yes' }]), []);
+    assert.deepEqual(getIds([{}], [{ ...OLDER_ROW, permanently_closed: 'yes' }]), ['lakeside-il']);
   });
 });
 
 describe('details', () => {
   test('catalog details win over a newer roster', () => {
-    const rosterRow = { ...NEWER, address: '2 OAK ST', lat: '41.87' };
+    const rosterRow = { ...NEWER_ROW, address: '2 OAK ST', lat: '41.87' };
 
     const { address, lat } = getMuseum([{ address: '1 Lake St' }], [rosterRow]);
 
@@ -204,11 +212,11 @@ describe('details', () => {
   });
 
   test('a blank catalog phone stays blank', () => {
-    assert.equal(getMuseum([{}], [{ ...NEWER, phone: '3129227827' }]).phone, undefined);
+    assert.equal(getMuseum([{}], [{ ...NEWER_ROW, phone: '3129227827' }]).phone, undefined);
   });
 
   test('an older roster fills in a blank phone of a newer roster', () => {
-    assert.equal(getMuseum([], [NEWER], [{ phone: '3129227827' }]).phone, '(312) 922-7827');
+    assert.equal(getMuseum([], [NEWER_ROW], [{ phone: '3129227827' }]).phone, '(312) 922-7827');
   });
 
   test('a roster supplies the hours that the catalog lacks', () => {
@@ -230,7 +238,7 @@ describe('details', () => {
   });
 
   test('building coordinates win over a newer city centroid', () => {
-    const cityRow = { ...NEWER, location_precision: 'city', lat: '41.85' };
+    const cityRow = { ...NEWER_ROW, location_precision: 'city', lat: '41.85' };
 
     assert.equal(getMuseum([], [{}], [cityRow]).lat, 41.8663);
   });
@@ -243,7 +251,7 @@ describe('details', () => {
 });
 
 describe('probable duplicates', () => {
-  const DUPLICATE = { name: 'Lakeside Museum at Loyola', programs: 'NARM ROAM' };
+  const DUPLICATE_ROW = { name: 'Lakeside Museum at Loyola', programs: 'NARM ROAM' };
 
   function listUnconfirmedListings(catalogRows, rosterRows) {
     return mergeRows(catalogRows, rosterRows).museums.flatMap(({ name, benefits }) =>
@@ -253,7 +261,7 @@ describe('probable duplicates', () => {
 
   for (const restriction of [{ narm_radius_mi: 15 }, { narm_discretionary: 'yes' }]) {
     test(`marks a roster listing that lacks its duplicate's ${Object.keys(restriction)}`, () => {
-      assert.deepEqual(listUnconfirmedListings([restriction], [DUPLICATE]), [
+      assert.deepEqual(listUnconfirmedListings([restriction], [DUPLICATE_ROW]), [
         ['Lakeside Museum at Loyola', 'NARM'],
       ]);
     });

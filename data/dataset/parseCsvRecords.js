@@ -26,19 +26,22 @@ function normalizeCell(cell, column) {
 
 function parseCells(cellTexts, isCatalog) {
   const values = {};
-  const faults = [];
+  const cellErrors = [];
   for (const [column, parseCell] of Object.entries(COLUMN_PARSERS)) {
     try {
       if (cellTexts[column]) values[column] = parseCell(cellTexts[column], values);
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
-      faults.push({ column, message: error.message });
+      cellErrors.push({ column, message: error.message });
     }
   }
-  const blankFaults = getRequiredColumns(values, isCatalog)
+  const blankCellErrors = getRequiredColumns(values, isCatalog)
     .filter((column) => !cellTexts[column])
     .map((column) => ({ column, message: 'The cell is required. Enter a value.' }));
-  return { values, faults: [...faults, ...blankFaults, ...findColumnConflicts(values)] };
+  return {
+    values,
+    cellErrors: [...cellErrors, ...blankCellErrors, ...findColumnConflicts(values)],
+  };
 }
 
 function getRadiusColumn(program) {
@@ -93,27 +96,29 @@ function parseRow({ lineNumber, cells }, { columns, filePath, headerLocation, is
   const location = `${filePath}, line ${lineNumber}`;
   if (cells.slice(columns.length).some((cell) => cell.trim() !== '')) {
     const counts = `the row has ${cells.length} cells and the header has ${columns.length}`;
-    return { problems: [`${location}: ${counts}. Quote cells that contain the delimiter.`] };
+    return { errorMessages: [`${location}: ${counts}. Quote cells that contain the delimiter.`] };
   }
   const filledCells = cells.filter((cell) => cell.trim() !== '');
   if (filledCells.length === 1) {
     return {
-      problems: [`${location}: the row has only "${filledCells[0]}". Complete or delete it.`],
+      errorMessages: [`${location}: the row has only "${filledCells[0]}". Complete or delete it.`],
     };
   }
   const cellTexts = Object.fromEntries(
     columns.map((column, index) => [column, normalizeCell(cells[index] ?? '', column)]),
   );
-  const { values, faults } = parseCells(cellTexts, isCatalog);
+  const { values, cellErrors } = parseCells(cellTexts, isCatalog);
   const isOmissible = ({ column }) => !isCatalog && OMISSIBLE_ROSTER_COLUMNS.includes(column);
-  const formatFault = ({ column, message }) =>
+  const formatCellError = ({ column, message }) =>
     columns.includes(column)
       ? `${location}, column ${column}, value "${cellTexts[column]}": ${message}`
       : `${headerLocation}: the header lacks the column ${column}. Add it.`;
   return {
     record: createRecord({ values, columns, location, isCatalog }),
-    problems: faults.filter((fault) => !isOmissible(fault)).map(formatFault),
-    warnings: faults.filter(isOmissible).map((fault) => `${formatFault(fault)} Value omitted.`),
+    errorMessages: cellErrors.filter((cellError) => !isOmissible(cellError)).map(formatCellError),
+    warnings: cellErrors
+      .filter(isOmissible)
+      .map((cellError) => `${formatCellError(cellError)} Value omitted.`),
   };
 }
 
@@ -130,7 +135,7 @@ function findMissingRadiusColumns(records, columns) {
 
 /**
  * Converts a catalog or roster CSV to `{ records, warnings }`, or throws an InputError that lists
- * every fault. A record has a museum's descriptive fields, plus `listings` (one per program),
+ * every error. A record has a museum's descriptive fields, plus `listings` (one per program),
  * `isPermanentlyClosed`, `omittedReason` and `location` (its file and line).
  */
 export function parseCsvRecords(text, { filePath, isCatalog }) {
@@ -145,8 +150,8 @@ export function parseCsvRecords(text, { filePath, isCatalog }) {
   const results = rows.map((row) =>
     parseRow(row, { columns, filePath, headerLocation, isCatalog }),
   );
-  const problems = new Set(results.flatMap((result) => result.problems));
-  if (problems.size > 0) throw new InputError([...problems]);
+  const errorMessages = new Set(results.flatMap((result) => result.errorMessages));
+  if (errorMessages.size > 0) throw new InputError([...errorMessages]);
   const records = results.map(({ record }) => record);
   const headerWarnings = findMissingRadiusColumns(records, columns).map(
     (column) =>

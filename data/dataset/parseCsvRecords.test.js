@@ -43,7 +43,7 @@ test('reports file, line, column, value and fix for every invalid cell', () => {
   ]);
 
   assert.throws(() => parseRoster(`Title\n\n${text}`), {
-    problems: [
+    errorMessages: [
       'roster.csv, line 6, column hours, value "Tue 10-5": "10-5" is ambiguous. ' +
         'Write times such as 10:00-17:00 or 10am-5pm.',
       'roster.csv, line 7, column updated_at, value "01/02/2026": The date is ambiguous. ' +
@@ -56,7 +56,7 @@ test('reports a missing column once', () => {
   const text = createCsv([createRow(), createRow()]).replace('updated_at', 'checked');
 
   assert.throws(() => parseRoster(text), {
-    problems: ['roster.csv, line 1: the header lacks the column updated_at. Add it.'],
+    errorMessages: ['roster.csv, line 1: the header lacks the column updated_at. Add it.'],
   });
 });
 

@@ -47,10 +47,12 @@ function createPopulationLookup(legacyTowns) {
   const legacyTownsByKey = groupRecords(legacyTowns, getTownKey);
   const legacyTownsByRegionCode = groupRecords(legacyTowns, (town) => town.regionCode);
   return (town) => {
-    const byName = findNearestRecord(town, legacyTownsByKey.get(getTownKey(town)) ?? []);
-    if (byName.distanceKm <= SAME_TOWN_RADIUS_KM) return byName.record.population;
-    const byPoint = findNearestRecord(town, legacyTownsByRegionCode.get(town.regionCode));
-    return byPoint.distanceKm <= RENAMED_TOWN_RADIUS_KM ? byPoint.record.population : undefined;
+    const nearestByName = findNearestRecord(town, legacyTownsByKey.get(getTownKey(town)) ?? []);
+    if (nearestByName.distanceKm <= SAME_TOWN_RADIUS_KM) return nearestByName.record.population;
+    const nearestInRegion = findNearestRecord(town, legacyTownsByRegionCode.get(town.regionCode));
+    return nearestInRegion.distanceKm <= RENAMED_TOWN_RADIUS_KM
+      ? nearestInRegion.record.population
+      : undefined;
   };
 }
 

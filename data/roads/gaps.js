@@ -15,7 +15,7 @@ function getMaxGapM({ points }) {
   return Math.min(getDistanceM(...getEndpoints(points)) * MAX_GAP_TO_SPAN_RATIO, MAX_GAP_M);
 }
 
-function isAhead({ points }, endpoint, target) {
+function isBeyondEndpoint({ points }, endpoint, target) {
   const oppositePoint = endpoint.position === 0 ? points.at(-1) : points[0];
   return target.distanceM < getDistanceM(oppositePoint, target.point);
 }
@@ -47,7 +47,8 @@ export function closeGaps(lines, crossesBarrier) {
   function getRoadConnections(edge) {
     return getOpenEndpoints(graph, edge, 1).map((endpoint) => {
       const targets = findOtherRoads(edge, endpoint.point, getMaxGapM(edge)).filter(
-        (target) => isAhead(edge, endpoint, target) && !isBlocked(edge, endpoint.point, target),
+        (target) =>
+          isBeyondEndpoint(edge, endpoint, target) && !isBlocked(edge, endpoint.point, target),
       );
       return createConnection(edge, endpoint.point, findNearestCandidate(targets));
     });

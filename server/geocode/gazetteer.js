@@ -18,7 +18,7 @@ import {
 } from '../../data/gazetteer/searchKey.js';
 
 export const MAJOR_TOWN_POPULATION = 50_000;
-// Ranks a region below a large namesake (New York, NY) and above a small one (Indiana, PA).
+// Ranks a region below a large homonym (New York, NY) and above a small one (Indiana, PA).
 const REGION_RANKING_POPULATION = 200_000;
 const NAMED_AREA_RANKING_POPULATION = 50_000;
 const SINGLE_TOWN_REGION_CODES = ['DC', 'CDMX'];
@@ -77,11 +77,11 @@ function createAreaEntry(area) {
 function indexRegions(nameIndex, regionWithCountryIndex, regions) {
   for (const region of regions.filter(({ code }) => !SINGLE_TOWN_REGION_CODES.includes(code))) {
     const { code, name, country, lat, lon } = region;
-    const hasLargerNamesake = nameIndex
+    const hasLargerHomonym = nameIndex
       .get(getSearchKey(name))
       ?.some((town) => town.population > REGION_RANKING_POPULATION);
     const regionType = country === 'CA' ? 'Province' : 'State';
-    const label = hasLargerNamesake ? `${name} ${regionType}` : name;
+    const label = hasLargerHomonym ? `${name} ${regionType}` : name;
     const entry = createAreaEntry({ label, lat, lon, areaCode: `${country}-${code}` });
     for (const key of [getSearchKey(label), ...getRegionKeys(region)]) {
       addToIndex(nameIndex, key, entry);

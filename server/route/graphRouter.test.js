@@ -100,13 +100,13 @@ function createGridRoads(durationsS) {
 }
 
 test('a reused router matches the duration of a new router without a heuristic', () => {
-  const evenDuration = fc.integer({ min: 1, max: 500 }).map((value) => value * 2);
+  const evenDurationArbitrary = fc.integer({ min: 1, max: 500 }).map((value) => value * 2);
   const point = fc.record({
     lat: fc.nat(3),
     lon: fc.nat(6).map((value) => value / 2),
   });
   const property = fc.property(
-    fc.array(evenDuration, { minLength: 24, maxLength: 24 }),
+    fc.array(evenDurationArbitrary, { minLength: 24, maxLength: 24 }),
     fc.array(fc.tuple(point, point), { minLength: 3 }),
     (durationsS, pairs) => {
       const columns = createGraphColumns(createGridRoads(durationsS));
