@@ -147,13 +147,17 @@ describe('planning', () => {
 });
 
 describe('a failed request', () => {
-  const UNAVAILABLE = /^Route planning isn't available right now\. Your previous/;
+  const UNAVAILABLE_MESSAGE_PATTERN = /^Route planning isn't available right now\. Your previous/;
 
   test.each([
     ['no connection', () => setIsOnline(false), 'Needs a connection'],
     ['a timeout', () => backend.onPost('/route').timeout(), /took too long\. Your previous/],
-    ['status 500', () => backend.onPost('/route').reply(500), UNAVAILABLE],
-    ['an HTML response', () => backend.onPost('/route').reply(200, '<html>'), UNAVAILABLE],
+    ['status 500', () => backend.onPost('/route').reply(500), UNAVAILABLE_MESSAGE_PATTERN],
+    [
+      'an HTML response',
+      () => backend.onPost('/route').reply(200, '<html>'),
+      UNAVAILABLE_MESSAGE_PATTERN,
+    ],
   ])(
     'keeps the previous route and offers a retry after %s',
     async (_cause, causeFailure, message) => {

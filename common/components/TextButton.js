@@ -3,7 +3,7 @@ import { colors, sizes } from '../theme.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** An inline link-coloured action that aligns with the text around it. */
+/** An inline link-colored action that aligns with the text around it. */
 export function TextButton({ label, color = colors.link, variant = 'label', style, ...props }) {
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>

@@ -26,7 +26,7 @@ class StorePersister {
     this.store = store;
     this.definition = definition;
     this.key = `rotunda:${definition.name}`;
-    store.subscribe(() => this.save());
+    store.subscribe(() => this.saveState());
   }
 
   setFault(fault) {
@@ -71,7 +71,7 @@ class StorePersister {
     );
   }
 
-  load() {
+  loadState() {
     return this.enqueueOperation('unreadable', async () => {
       // Android can remount the app in a live process, where memory is newer than storage.
       if (this.isWritable) return true;
@@ -83,25 +83,25 @@ class StorePersister {
     });
   }
 
-  save() {
+  saveState() {
     return this.enqueueOperation('writeFailed', () => {
       if (!this.isWritable) return false;
       return this.store.getState() === this.savedState || this.writeState();
     });
   }
 
-  archive() {
+  archiveState() {
     return this.enqueueOperation('unreadable', async () => {
       await archiveValue(this.key);
       return this.writeState();
     });
   }
 
-  erase() {
+  eraseState() {
     const state = this.store.getState();
-    const keptEntries = this.definition.impersonalKeys.map((key) => [key, state[key]]);
+    const impersonalEntries = this.definition.impersonalKeys.map((key) => [key, state[key]]);
     this.store.setState(
-      { ...this.store.getInitialState(), ...Object.fromEntries(keptEntries) },
+      { ...this.store.getInitialState(), ...Object.fromEntries(impersonalEntries) },
       true,
     );
     return this.enqueueOperation('writeFailed', async () => {
@@ -137,30 +137,32 @@ async function runForEachPersister(operation) {
 
 /** Reads every store that has not loaded yet. Resolves to true if all are readable. */
 export function loadStores() {
-  return runForEachPersister((persister) => persister.load());
+  return runForEachPersister((persister) => persister.loadState());
 }
 
 /** Resolves to true once the current state of `store` is in storage, or false if it cannot be. */
 export function saveStore(store) {
-  return persistersByStore.get(store).save();
+  return persistersByStore.get(store).saveState();
 }
 
 /** Repeats every failed read and write. Resolves to true if no fault remains. */
 export function retryStores() {
-  return runForEachPersister(async (persister) => (await persister.load()) && persister.save());
+  return runForEachPersister(
+    async (persister) => (await persister.loadState()) && persister.saveState(),
+  );
 }
 
 /** Archives a copy of each unreadable value, so that its store can save again. */
 export function archiveUnreadableStores() {
   const faults = useStorageFaults.getState();
   return runForEachPersister(
-    (persister) => faults[persister.definition.name] !== 'unreadable' || persister.archive(),
+    (persister) => faults[persister.definition.name] !== 'unreadable' || persister.archiveState(),
   );
 }
 
 /** Deletes all personal data of every store, archived copies included. */
 export function eraseStores() {
-  return runForEachPersister((persister) => persister.erase());
+  return runForEachPersister((persister) => persister.eraseState());
 }
 
 /** Finishes pending writes and returns every store to its state before `loadStores`. */

@@ -11,7 +11,7 @@ import {
   useStorageFaults,
 } from './persistence.js';
 
-const KEY = 'rotunda:notes';
+const STORAGE_KEY = 'rotunda:notes';
 const TRUNCATED_TEXT = '{"version":2,"state":{"notes":["fir';
 const NEWER_VERSION_TEXT = '{"version":3,"state":{"entries":[]}}';
 const LARGE_NOTE = `a${'🏛'.repeat(600_000)}`;
@@ -26,7 +26,7 @@ const store = createPersistentStore({
 });
 
 async function loadText(text) {
-  await AsyncStorage.setItem(KEY, text);
+  await AsyncStorage.setItem(STORAGE_KEY, text);
   await loadStores();
 }
 
@@ -101,7 +101,7 @@ describe('a retry after a failed read', () => {
   }
 
   test('keeps the stored records and those added since the failure', async () => {
-    await AsyncStorage.setItem(KEY, '{"version":2,"state":{"notes":["stored"]}}');
+    await AsyncStorage.setItem(STORAGE_KEY, '{"version":2,"state":{"notes":["stored"]}}');
     await failLoad();
     await saveNotes(['added']);
 
@@ -111,7 +111,10 @@ describe('a retry after a failed read', () => {
   });
 
   test('keeps a stored value that has not changed since the failure', async () => {
-    await AsyncStorage.setItem(KEY, '{"version":2,"state":{"notes":["stored"],"fontSize":12}}');
+    await AsyncStorage.setItem(
+      STORAGE_KEY,
+      '{"version":2,"state":{"notes":["stored"],"fontSize":12}}',
+    );
     await failLoad();
     store.setState({ fontSize: 15 });
 
@@ -149,10 +152,10 @@ describe('a state that fails its schema', () => {
 describe('a value whose middle chunk is missing', () => {
   beforeEach(async () => {
     await AsyncStorage.multiSet([
-      [`${KEY}:chunk:1`, '{"version":2,"state":{"notes":["first",'],
-      [`${KEY}:chunk:3`, '"third"]}}'],
+      [`${STORAGE_KEY}:chunk:1`, '{"version":2,"state":{"notes":["first",'],
+      [`${STORAGE_KEY}:chunk:3`, '"third"]}}'],
     ]);
-    await loadText(`chunks:${KEY}:chunk:1,${KEY}:chunk:2,${KEY}:chunk:3`);
+    await loadText(`chunks:${STORAGE_KEY}:chunk:1,${STORAGE_KEY}:chunk:2,${STORAGE_KEY}:chunk:3`);
   });
 
   test('is unreadable although the other chunks form a valid state', () => {
@@ -235,7 +238,7 @@ describe('a state over 2 MB', () => {
 
     await saveNotes([]);
 
-    expect(await AsyncStorage.getAllKeys()).toEqual([KEY]);
+    expect(await AsyncStorage.getAllKeys()).toEqual([STORAGE_KEY]);
   });
 });
 

@@ -90,7 +90,7 @@ function locateUrbanArea(record, towns, siblings) {
   return { townName: findNearestRecord(record, towns).record.name, point: record };
 }
 
-// A rural area can span hundreds of kilometres, so it has no town.
+// A rural area can span hundreds of kilometers, so it has no town.
 function locateRuralArea(record, towns) {
   const isPlausible =
     hasCoordinates(record) &&

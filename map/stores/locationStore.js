@@ -71,13 +71,13 @@ async function locateDevice(options, reportProgress) {
 export async function refreshLocation({ shouldAsk = false, isPrecise = false } = {}) {
   lastRequestId += 1;
   const requestId = lastRequestId;
-  const applyIfLatest = (changes) => {
+  const applyChangesIfLatest = (changes) => {
     if (requestId === lastRequestId) applyChanges(changes);
   };
 
   expirePosition();
-  const result = await locateDevice({ shouldAsk, isPrecise }, applyIfLatest);
-  applyIfLatest(result);
+  const result = await locateDevice({ shouldAsk, isPrecise }, applyChangesIfLatest);
+  applyChangesIfLatest(result);
   return result;
 }
 

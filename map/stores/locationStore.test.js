@@ -14,14 +14,14 @@ jest.mock('expo-location', () =>
   }),
 );
 
-function refreshFrom(location, options) {
+function refreshFakeLocation(location, options) {
   setFakeLocation(location);
   return refreshLocation(options);
 }
 
 /** Starts a refresh whose position request never settles. */
 async function startStalledRefresh() {
-  refreshFrom({ state: 'locating' });
+  refreshFakeLocation({ state: 'locating' });
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -39,7 +39,7 @@ test.each([
 ])(
   'device state %s with shouldAsk %s gives status %s',
   async (state, shouldAsk, expectedStatus) => {
-    await refreshFrom({ ...CHICAGO, state }, { shouldAsk });
+    await refreshFakeLocation({ ...CHICAGO, state }, { shouldAsk });
 
     expect(useLocationStore.getState().status).toBe(expectedStatus);
   },
@@ -64,28 +64,28 @@ test('times out after 15 seconds', async () => {
 });
 
 test('keeps the previous position after a failure but does not return it as new', async () => {
-  await refreshFrom(CHICAGO);
+  await refreshFakeLocation(CHICAGO);
 
-  const result = await refreshFrom({ state: 'timedOut' });
+  const result = await refreshFakeLocation({ state: 'timedOut' });
 
   expect(result).toEqual({ status: 'timedOut' });
   expect(useLocationStore.getState().position).toMatchObject(CHICAGO);
 });
 
 test('a refresh at once expires a position older than 10 minutes', async () => {
-  await refreshFrom(CHICAGO);
+  await refreshFakeLocation(CHICAGO);
   jest.advanceTimersByTime(600_001);
 
-  refreshFrom({ state: 'locating' });
+  refreshFakeLocation({ state: 'locating' });
 
   expect(useLocationStore.getState()).toMatchObject({ position: null, stalePosition: CHICAGO });
 });
 
 test('discards an expired position when the permission is revoked', async () => {
-  await refreshFrom(CHICAGO);
+  await refreshFakeLocation(CHICAGO);
   jest.advanceTimersByTime(600_001);
 
-  await refreshFrom({ state: 'denied' });
+  await refreshFakeLocation({ state: 'denied' });
 
   expect(useLocationStore.getState().stalePosition).toBeNull();
 });
@@ -94,7 +94,7 @@ test.each([
   ['keeps', 119_999, CHICAGO],
   ['replaces', 120_000, DENVER],
 ])('refreshOutdatedLocation %s a fix aged %i ms', async (_verb, ageMs, expectedPosition) => {
-  await refreshFrom(CHICAGO);
+  await refreshFakeLocation(CHICAGO);
   setFakeLocation(DENVER);
   jest.advanceTimersByTime(ageMs);
 
@@ -104,16 +104,16 @@ test.each([
 });
 
 test('discards the position when the permission is revoked', async () => {
-  await refreshFrom(CHICAGO);
+  await refreshFakeLocation(CHICAGO);
 
-  await refreshFrom({ state: 'denied' });
+  await refreshFakeLocation({ state: 'denied' });
 
   expect(useLocationStore.getState().position).toBeNull();
 });
 
 test('ignores the result of a superseded refresh', async () => {
   await startStalledRefresh();
-  await refreshFrom(DENVER);
+  await refreshFakeLocation(DENVER);
 
   await jest.advanceTimersByTimeAsync(15_000);
 
@@ -123,7 +123,7 @@ test('ignores the result of a superseded refresh', async () => {
 test('keeps the chosen place across a refresh', async () => {
   choosePlace({ label: 'Denver, CO', ...DENVER });
 
-  await refreshFrom(CHICAGO);
+  await refreshFakeLocation(CHICAGO);
 
   expect(useLocationStore.getState().chosenPlace.label).toBe('Denver, CO');
 });

@@ -12,7 +12,7 @@ import { HomeMuseumMatch, HomeMuseumSuggestions } from './HomeMuseumSuggestions.
 import { LocalityField } from './LocalityField.js';
 
 const SUGGESTION_COUNT = 4;
-const UNPICKED_MESSAGE = "Choose your museum below, or “My museum isn't listed”.";
+const SELECTION_REQUIRED_MESSAGE = "Choose your museum below, or “My museum isn't listed”.";
 
 function useMuseumSuggestions(query) {
   const museums = useMuseums();
@@ -75,7 +75,7 @@ export function HomeMuseumField() {
 
   function getErrorMessage() {
     // The town field is hidden while there are suggestions.
-    if (hasSuggestions && errors.homeTown) return UNPICKED_MESSAGE;
+    if (hasSuggestions && errors.homeTown) return SELECTION_REQUIRED_MESSAGE;
     return errors.homeMuseumName?.message;
   }
 

@@ -1,11 +1,11 @@
 import { getDeviceDate } from '../../common/rules/calendar.js';
 import { getDistanceKm, hasCityPrecision, hasCoordinates } from '../../common/rules/geometry.js';
 
-// A ZIP code or town centre can be this far from the address that a desk would measure from.
+// A ZIP code or town center can be this far from the address that a desk would measure from.
 const APPROXIMATE_POINT_MARGIN_KM = 10;
 const STATUS_RANKS = { covered: 0, conditional: 1, excluded: 2, expired: 3, notCovered: 4 };
 const NOT_COVERED = { status: 'notCovered' };
-const UNKNOWN = { status: 'unknown' };
+const UNKNOWN_COVERAGE = { status: 'unknown' };
 
 /** A membership is valid through its expiry day in the device's time zone. */
 export function isMembershipExpired(membership, now) {
@@ -91,7 +91,7 @@ function selectBetterCoverage(current, candidate) {
  */
 export function getCoverage(query) {
   const { museum, memberships, now } = query;
-  if (memberships.length === 0) return UNKNOWN;
+  if (memberships.length === 0) return UNKNOWN_COVERAGE;
 
   let bestCoverage = NOT_COVERED;
   for (const membership of memberships) {

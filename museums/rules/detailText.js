@@ -31,8 +31,8 @@ export function describeLocalTime(museum, now) {
 /** Returns the closure note or holiday warning of a day of `getWeekSchedule`, if it has one. */
 export function getDayNote({ closure, isHoliday, status }) {
   if (closure) return closure.note ?? 'Special closure';
-  const canBeVisited = status === 'open' || status === 'byAppointment';
-  return isHoliday && canBeVisited ? describeOpenStatus({ status: 'holiday' }).label : undefined;
+  const isVisitable = status === 'open' || status === 'byAppointment';
+  return isHoliday && isVisitable ? describeOpenStatus({ status: 'holiday' }).label : undefined;
 }
 
 export function describeExclusion({ origins, radiusKm, isDiscretionary }, units) {

@@ -53,15 +53,17 @@ function createRetryPrompt(failedLabels) {
 export function useDeleteAllData() {
   const services = useServices();
 
-  async function confirmAndDelete(prompt) {
+  async function deleteDataAfterConfirmation(prompt) {
     if (!(await services.confirmAction(prompt))) return;
     const failedLabels = await deletePersonalData(services);
     // Remounting the tabs drops the open trip, typed text and filters.
     navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] });
-    if (failedLabels.length > 0) await confirmAndDelete(createRetryPrompt(failedLabels));
+    if (failedLabels.length > 0) await deleteDataAfterConfirmation(createRetryPrompt(failedLabels));
     else showToast('All your data was deleted');
   }
 
-  const [deleteAllData, isDeleting] = useExclusiveAction(() => confirmAndDelete(CONFIRMATION));
+  const [deleteAllData, isDeleting] = useExclusiveAction(() =>
+    deleteDataAfterConfirmation(CONFIRMATION),
+  );
   return { deleteAllData, isDeleting };
 }

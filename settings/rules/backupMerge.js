@@ -42,24 +42,25 @@ function countPhotos({ memberships }) {
  * `{ totalCount, addedCount, updatedCount }`; `units` and `residence` are set only if they change.
  */
 export function summarizeImport(records, backup) {
-  const merged = mergeBackup(records, backup);
+  const mergedRecords = mergeBackup(records, backup);
   const summarizeCollection = (getItems) => ({
     totalCount: getItems(backup).length,
-    ...countChanges(getItems(records), getItems(merged)),
+    ...countChanges(getItems(records), getItems(mergedRecords)),
   });
   const collections = {
     memberships: summarizeCollection(({ memberships }) => memberships),
     photos: {
       totalCount: countPhotos(backup),
-      addedCount: countPhotos(merged) - countPhotos(records),
+      addedCount: countPhotos(mergedRecords) - countPhotos(records),
       updatedCount: 0,
     },
     wantEntries: summarizeCollection(getWantEntries),
     visits: summarizeCollection(({ visits }) => visits),
     trips: summarizeCollection(({ trips }) => trips),
   };
-  const units = merged.units === records.units ? undefined : merged.units;
-  const residence = merged.residence === records.residence ? undefined : merged.residence;
+  const units = mergedRecords.units === records.units ? undefined : mergedRecords.units;
+  const residence =
+    mergedRecords.residence === records.residence ? undefined : mergedRecords.residence;
   const hasRecordChanges = Object.values(collections).some(
     ({ addedCount, updatedCount }) => addedCount + updatedCount > 0,
   );
@@ -67,7 +68,8 @@ export function summarizeImport(records, backup) {
     collections,
     units,
     residence,
-    skippedTripCount: backup.trips.filter((trip) => !findDuplicateTrip(merged.trips, trip)).length,
+    skippedTripCount: backup.trips.filter((trip) => !findDuplicateTrip(mergedRecords.trips, trip))
+      .length,
     hasChanges: hasRecordChanges || Boolean(units ?? residence),
   };
 }

@@ -45,33 +45,42 @@ function isSameCard(first, second) {
 }
 
 // Programs come from one card only: a union could extend a program that the renewal dropped.
-function applyRenewal(current, renewal) {
-  const { id, gradientIndex, createdAt } = current;
-  if (!hasSameHomeMuseum(current, renewal)) return { ...renewal, id, gradientIndex, createdAt };
+function applyRenewal(currentMembership, renewal) {
+  const { id, gradientIndex, createdAt } = currentMembership;
+  if (!hasSameHomeMuseum(currentMembership, renewal))
+    return { ...renewal, id, gradientIndex, createdAt };
   const { programs, memberNumber, nameOnCard, expiry } = renewal;
-  return { ...current, programs, memberNumber, nameOnCard, expiry };
+  return { ...currentMembership, programs, memberNumber, nameOnCard, expiry };
 }
 
-function mergeMembership(current, imported) {
-  const photoFields = createPhotoFields((field) => current[field] ?? imported[field]);
-  if (imported.expiry > current.expiry) {
-    return { ...applyRenewal(current, imported), ...photoFields };
+function mergeMembership(currentMembership, importedMembership) {
+  const photoFields = createPhotoFields(
+    (field) => currentMembership[field] ?? importedMembership[field],
+  );
+  if (importedMembership.expiry > currentMembership.expiry) {
+    return { ...applyRenewal(currentMembership, importedMembership), ...photoFields };
   }
-  const hasNewPhoto = PHOTO_FIELDS.some((field) => photoFields[field] !== current[field]);
-  return hasNewPhoto ? { ...current, ...photoFields } : current;
+  const hasNewPhoto = PHOTO_FIELDS.some((field) => photoFields[field] !== currentMembership[field]);
+  return hasNewPhoto ? { ...currentMembership, ...photoFields } : currentMembership;
 }
 
 /** Returns the union of both lists. A membership that the merge leaves as it is keeps its identity. */
 export function mergeMemberships(currentMemberships, importedMemberships) {
   const importedIds = new Set(importedMemberships.map(({ id }) => id));
   const unmatchedMemberships = currentMemberships.filter(({ id }) => !importedIds.has(id));
-  const membershipsById = new Map(currentMemberships.map((current) => [current.id, current]));
+  const membershipsById = new Map(
+    currentMemberships.map((membership) => [membership.id, membership]),
+  );
 
-  for (const imported of importedMemberships) {
-    const current =
-      membershipsById.get(imported.id) ??
-      membershipsById.get(unmatchedMemberships.find((other) => isSameCard(other, imported))?.id);
-    const membership = current ? mergeMembership(current, imported) : imported;
+  for (const importedMembership of importedMemberships) {
+    const currentMembership =
+      membershipsById.get(importedMembership.id) ??
+      membershipsById.get(
+        unmatchedMemberships.find((candidate) => isSameCard(candidate, importedMembership))?.id,
+      );
+    const membership = currentMembership
+      ? mergeMembership(currentMembership, importedMembership)
+      : importedMembership;
     membershipsById.set(membership.id, membership);
   }
   return [...membershipsById.values()];

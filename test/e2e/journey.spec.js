@@ -25,7 +25,7 @@ test('a member with two cards drives towards Denver and visits a museum offline'
     await expect(page.getByRole('button', { name: /^Departure.*Jan 16/ })).toBeVisible();
   });
 
-  await test.step('arrive at a science museum with no signal', async () => {
+  await test.step('arrive at a science museum while offline', async () => {
     await page.clock.setSystemTime(SATURDAY_NOON);
     await page.evaluate(
       (entry) => localStorage.setItem(...entry),

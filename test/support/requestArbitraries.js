@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 
 const textArbitrary = fc.oneof(fc.string({ maxLength: 220 }), fc.string({ unit: 'binary' }));
-const mixWithJson = (arbitrary) =>
+const addJsonAlternative = (arbitrary) =>
   fc.oneof({ arbitrary, weight: 6 }, { arbitrary: fc.jsonValue(), weight: 1 });
 const createRecordArbitrary = (fields) =>
-  mixWithJson(
+  addJsonAlternative(
     fc.record(
-      Object.fromEntries(Object.entries(fields).map(([key, value]) => [key, mixWithJson(value)])),
+      Object.fromEntries(
+        Object.entries(fields).map(([key, value]) => [key, addJsonAlternative(value)]),
+      ),
     ),
   );
 const pointFields = {

@@ -6,7 +6,7 @@ import { getScreenOffset } from '../../map/rules/projection.js';
 import { getCameraForRegion } from '../../map/rules/viewport.js';
 import { getRouteRegion } from '../rules/routeGeometry.js';
 
-const SIZE = 56;
+const THUMBNAIL_SIZE = 56;
 const DRAWING_SIZE = 48;
 const SAMPLE_COUNT = 40;
 
@@ -24,7 +24,11 @@ export const RouteThumbnail = memo(function RouteThumbnail({ geometry }) {
   const offsets = projectRoute(geometry);
   return (
     <View aria-hidden style={styles.tile}>
-      <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
+      <Svg
+        width={THUMBNAIL_SIZE}
+        height={THUMBNAIL_SIZE}
+        viewBox={`${-THUMBNAIL_SIZE / 2} ${-THUMBNAIL_SIZE / 2} ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
+      >
         <Polyline
           points={offsets.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
           fill="none"

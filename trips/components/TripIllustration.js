@@ -5,8 +5,8 @@ import { mapColors, radii, surfaces } from '../../common/theme.js';
 import { MapPin } from '../../map/components/MapPin.js';
 import { RouteEndPin, RouteStartPin } from '../../map/components/ReferencePins.js';
 
-const WIDTH = 360;
-const HEIGHT = 190;
+const VIEW_BOX_WIDTH = 360;
+const VIEW_BOX_HEIGHT = 190;
 const ANCHOR_SIZE = 200;
 const LAKE_PATH = 'M360 108C328 104 306 122 296 142S262 170 256 190H360Z';
 const RIVER_PATH = 'M52 0C60 30 30 44 34 70S14 104 0 108';
@@ -17,7 +17,10 @@ const HIGHWAYS_PATH = 'M0 128L34 148L60 190M176 0L168 62L186 112L250 150L236 190
 const ROUTE_PATH = 'M34 148C62 150 72 122 102 118S156 128 186 112S228 80 262 78S304 50 326 42';
 
 function Anchor({ x, y, children }) {
-  const position = { left: `${(x / WIDTH) * 100}%`, top: `${(y / HEIGHT) * 100}%` };
+  const position = {
+    left: `${(x / VIEW_BOX_WIDTH) * 100}%`,
+    top: `${(y / VIEW_BOX_HEIGHT) * 100}%`,
+  };
   return <View style={[styles.anchor, position]}>{children}</View>;
 }
 
@@ -28,7 +31,7 @@ export function TripIllustration() {
         style={StyleSheet.absoluteFill}
         width="100%"
         height="100%"
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}
         preserveAspectRatio="none"
       >
         <Path d={LAKE_PATH} fill={mapColors.water} />

@@ -2,13 +2,13 @@ import { createHours, createMembership } from '../../test/support/fixtures.js';
 import { createPlan, createRouteMuseum, createStop } from '../../test/support/tripFixtures.js';
 import { describeArrival, formatDestinationTime, getArrivalNotes } from './arrivalText.js';
 
-function planArrival(museumOverrides, tripOverrides) {
+function createArrivalPlan(museumOverrides, tripOverrides) {
   return createPlan({ museums: [createRouteMuseum('A', 100, museumOverrides)], ...tripOverrides });
 }
 
 const WEEKEND_HOURS = { hours: createHours({ weekdays: [0, 6] }) };
 const STALE_HOURS = { hoursUpdatedAt: '2024-01-01' };
-const AS_STOP = { itineraryItems: [createStop('A')] };
+const STOP_OVERRIDES = { itineraryItems: [createStop('A')] };
 const NEXT_DAY = { departureAt: '2027-01-09T18:00:00.000Z' };
 
 test.each([
@@ -18,7 +18,7 @@ test.each([
   ['Usually open when you arrive, about 1:05 PM', STALE_HOURS, {}],
   ['Near closing when you arrive, about 1:05 PM', { hours: createHours({ close: '13:30' }) }, {}],
   ['Closed when you pass, about 1:05 PM', WEEKEND_HOURS, {}],
-  ['Closed when you arrive, about 1:05 PM', WEEKEND_HOURS, AS_STOP],
+  ['Closed when you arrive, about 1:05 PM', WEEKEND_HOURS, STOP_OVERRIDES],
   ['Usually closed when you pass, about 1:05 PM', { ...WEEKEND_HOURS, ...STALE_HOURS }, {}],
   ['Closed when you pass, about Sat 12:35 AM', {}, { departureAt: '2027-01-09T05:30:00.000Z' }],
   [
@@ -33,7 +33,7 @@ test.each([
     { departureAt: '2027-01-18T18:00:00.000Z' },
   ],
 ])('describeArrival returns "%s"', (expected, museumOverrides, tripOverrides) => {
-  const { entries, departureDate } = planArrival(museumOverrides, tripOverrides);
+  const { entries, departureDate } = createArrivalPlan(museumOverrides, tripOverrides);
 
   const { label, detail } = describeArrival(entries[0], departureDate);
 
@@ -46,7 +46,7 @@ const EXPIRING_CARD = createMembership({ expiry: '2027-01-08' });
 
 test.each([
   [['Closes at 2 PM'], EARLY_CLOSING, {}],
-  [['Closes at 2 PM, before your visit ends'], EARLY_CLOSING, AS_STOP],
+  [['Closes at 2 PM, before your visit ends'], EARLY_CLOSING, STOP_OVERRIDES],
   [['Usually closes at 2 PM'], { ...EARLY_CLOSING, ...STALE_HOURS }, {}],
   [['Opens at 1:30 PM'], { hours: createHours({ open: '13:30' }) }, {}],
   [
@@ -57,12 +57,12 @@ test.each([
   [
     ['Most museums are closed at this time'],
     { hours: [] },
-    { ...AS_STOP, departureAt: '2027-01-08T23:00:00.000Z' },
+    { ...STOP_OVERRIDES, departureAt: '2027-01-08T23:00:00.000Z' },
   ],
-  [[], { hours: [] }, AS_STOP],
+  [[], { hours: [] }, STOP_OVERRIDES],
   [[], {}, { memberships: [EXPIRED_CARD] }],
 ])('getArrivalNotes returns %j', (expected, museumOverrides, tripOverrides) => {
-  const { entries } = planArrival(museumOverrides, tripOverrides);
+  const { entries } = createArrivalPlan(museumOverrides, tripOverrides);
 
   expect(getArrivalNotes(entries[0])).toEqual(expected);
 });
@@ -76,7 +76,7 @@ describe('a card that expires before the arrival', () => {
   test('is named when the remaining card is excluded', () => {
     const memberships = [EXPIRING_CARD, createMembership({ id: 'astc', programs: ['ASTC'] })];
 
-    const { entries } = planArrival(EXCLUDED_FOR_ASTC, { ...NEXT_DAY, memberships });
+    const { entries } = createArrivalPlan(EXCLUDED_FOR_ASTC, { ...NEXT_DAY, memberships });
 
     expect(getArrivalNotes(entries[0])).toEqual([
       'Your NARM card expires Jan 8, before you arrive',
@@ -86,7 +86,7 @@ describe('a card that expires before the arrival', () => {
   test('is not named if it is excluded while valid', () => {
     const memberships = [{ ...EXPIRING_CARD, programs: ['ASTC'] }];
 
-    const { entries } = planArrival(EXCLUDED_FOR_ASTC, { ...NEXT_DAY, memberships });
+    const { entries } = createArrivalPlan(EXCLUDED_FOR_ASTC, { ...NEXT_DAY, memberships });
 
     expect(getArrivalNotes(entries[0])).toEqual([]);
   });

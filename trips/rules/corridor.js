@@ -4,7 +4,7 @@ import { memoizeByReference } from '../../common/rules/memoize.js';
 import { MAX_CORRIDOR_KM } from './tripSchema.js';
 
 const INDEX_NODE_SIZE = 8;
-const ALONG_ROUTE_DECIMALS = 3;
+const ALONG_ROUTE_DECIMAL_COUNT = 3;
 
 function convertToUnitVector(lon, lat) {
   const latitudeCosine = Math.cos(lat * RADIANS_PER_DEGREE);
@@ -83,7 +83,11 @@ function locateMuseum({ spatialIndex, segments }, museum, corridorKm) {
   if (offRouteKm > corridorKm) return undefined;
   const alongRouteKm = segment.startKm + getArcLengthKm(segment.from, projection);
   // Rounding makes the museums at one vertex tie, so that a start museum sorts first.
-  return { museum, alongRouteKm: Number(alongRouteKm.toFixed(ALONG_ROUTE_DECIMALS)), offRouteKm };
+  return {
+    museum,
+    alongRouteKm: Number(alongRouteKm.toFixed(ALONG_ROUTE_DECIMAL_COUNT)),
+    offRouteKm,
+  };
 }
 
 export function compareRouteOrder(first, second) {

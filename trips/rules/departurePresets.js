@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getDeviceDate } from '../../common/rules/calendar.js';
 import { MORNING_DEPARTURE_TIME } from './schedule.js';
 
-function getMorning(day) {
+function getMorningDeparture(day) {
   return parseISO(`${getDeviceDate(day)}T${MORNING_DEPARTURE_TIME}`);
 }
 
@@ -12,7 +12,7 @@ function getMorning(day) {
 export function getDeparturePresets(now) {
   const tomorrow = addDays(now, 1);
   return [
-    { title: 'Tomorrow morning', date: getMorning(tomorrow) },
-    { title: 'Next Saturday', date: getMorning(nextSaturday(tomorrow)) },
+    { title: 'Tomorrow morning', date: getMorningDeparture(tomorrow) },
+    { title: 'Next Saturday', date: getMorningDeparture(nextSaturday(tomorrow)) },
   ];
 }

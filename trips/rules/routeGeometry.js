@@ -4,11 +4,11 @@ import { getRegionForPoints } from '../../map/rules/region.js';
 
 // A position is at most 22 bytes of JSON, so ten trips hold at most 440 KB of geometry.
 const MAX_POSITION_COUNT = 2000;
-const COORDINATE_DECIMALS = 5;
+const COORDINATE_DECIMAL_COUNT = 5;
 const MIN_TOLERANCE_KM = 0.02;
 
 function roundCoordinate(degrees) {
-  return Number(degrees.toFixed(COORDINATE_DECIMALS));
+  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
 }
 
 /** Simplifies a `[lon, lat][]` line, doubling the tolerance until it fits `MAX_POSITION_COUNT`. */

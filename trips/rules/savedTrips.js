@@ -63,10 +63,10 @@ export function addTrip(trips, trip) {
   ].slice(0, MAX_SAVED_TRIP_COUNT);
 }
 
-/** Returns the newest trips of both lists. Of two duplicates, the one in `current` is kept. */
-export function mergeTrips(current, imported) {
-  const trips = [...current];
-  for (const trip of imported) {
+/** Returns the newest trips of both lists. Of two duplicates, the one in `currentTrips` is kept. */
+export function mergeTrips(currentTrips, importedTrips) {
+  const trips = [...currentTrips];
+  for (const trip of importedTrips) {
     if (!findDuplicateTrip(trips, trip)) trips.push(trip);
   }
   return trips

@@ -11,7 +11,7 @@ export const MORNING_DEPARTURE_TIME = '09:00';
 const HOURS_TO_NEXT_MORNING_DATE = 19;
 const TIME_STEP_MINUTES = 5;
 const PARKING_MINUTES = 5;
-// Local streets: 1.3 km of road per straight-line kilometre, at 40 km/h.
+// Local streets: 1.3 km of road per straight-line kilometer, at 40 km/h.
 const CIRCUITY_FACTOR = 1.3;
 const LOCAL_MINUTES_PER_KM = 1.5;
 const MAX_DIRECT_LEG_KM = 10;

@@ -45,7 +45,7 @@ export function VisitForm({ museum, visit, otherVisits, hasMuseumLink }) {
   const disableGuard = useDiscardGuard(isDirty);
   const openMuseum = () => navigation.replace('MuseumSheet', { museumId: museum.id });
 
-  function commitAndClose(commitChange) {
+  function commitChangeAndClose(commitChange) {
     // The second tap of a double tap arrives while the screen is closing.
     if (!navigation.isFocused()) return;
     commitChange();
@@ -54,11 +54,11 @@ export function VisitForm({ museum, visit, otherVisits, hasMuseumLink }) {
   }
 
   function submitFields(fields) {
-    commitAndClose(() => saveVisit({ museum, visitId: visit?.id, fields }));
+    commitChangeAndClose(() => saveVisit({ museum, visitId: visit?.id, fields }));
   }
 
   async function confirmDelete() {
-    if (await confirmAction(DELETE_CONFIRMATION)) commitAndClose(() => removeVisit(visit.id));
+    if (await confirmAction(DELETE_CONFIRMATION)) commitChangeAndClose(() => removeVisit(visit.id));
   }
 
   return (

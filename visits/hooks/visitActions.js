@@ -23,17 +23,17 @@ import {
 import { useVisitStore } from '../stores/visitStore.js';
 
 /** Shows `message` only once the log is in storage; a failed write offers a retry instead. */
-async function confirmSave(message, action) {
+async function reportSaveOutcome(message, action) {
   if (await saveStore(useVisitStore)) {
     showToast(message, action);
     return;
   }
   showRetryToast("This change couldn't be saved on your phone.", () =>
-    confirmSave(message, action),
+    reportSaveOutcome(message, action),
   );
 }
 
-function removeWithUndo(transition, message) {
+function removeRecordsWithUndo(transition, message) {
   const log = useVisitStore.getState();
   const nextLog = transition(log);
   if (nextLog === log) return;
@@ -55,11 +55,11 @@ export function openVisitEditor({ museumId, id }, { hasMuseumLink } = {}) {
 
 function addBookmark(museum) {
   useVisitStore.setState((log) => addWantEntry(log, { museum, id: randomUUID(), now: new Date() }));
-  return confirmSave('Added to Want to visit');
+  return reportSaveOutcome('Added to Want to visit');
 }
 
 export function removeBookmark(museumId) {
-  removeWithUndo((log) => removeWantEntry(log, museumId), 'Removed from Want to visit');
+  removeRecordsWithUndo((log) => removeWantEntry(log, museumId), 'Removed from Want to visit');
 }
 
 export function toggleBookmark(museum) {
@@ -69,7 +69,7 @@ export function toggleBookmark(museum) {
 }
 
 export function removeVisit(visitId) {
-  removeWithUndo((log) => deleteVisit(log, visitId), 'Visit deleted');
+  removeRecordsWithUndo((log) => deleteVisit(log, visitId), 'Visit deleted');
 }
 
 /** Records today's visit to `museum`, confirms it with `message` and offers a rating. */
@@ -78,7 +78,7 @@ export function markVisited(museum, message = 'Marked as visited today') {
   useVisitStore.setState((log) => recordVisit(log, { museum, id: randomUUID(), now }));
   const visit = findVisitOnDate(useVisitStore.getState(), museum.id, getMuseumDate(museum, now));
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  return confirmSave(message, {
+  return reportSaveOutcome(message, {
     label: visit.rating ? 'Edit' : 'Rate',
     onPress: () => openVisitEditor(visit),
   });
@@ -92,5 +92,5 @@ export function saveVisit({ museum, visitId, fields }) {
       : recordVisit(log, { museum, id: randomUUID(), now: new Date(), ...fields }),
   );
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-  return confirmSave('Visit saved');
+  return reportSaveOutcome('Visit saved');
 }

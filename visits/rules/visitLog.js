@@ -148,9 +148,9 @@ function deduplicateVisits(visits) {
   const idsByDateKey = new Map();
   for (const visit of visits) {
     const dateKey = visit.localDate + visit.museumId;
-    const original = visitsById.get(visit.id) ?? visitsById.get(idsByDateKey.get(dateKey));
-    if (original) {
-      visitsById.set(original.id, mergeVisits(original, visit));
+    const matchingVisit = visitsById.get(visit.id) ?? visitsById.get(idsByDateKey.get(dateKey));
+    if (matchingVisit) {
+      visitsById.set(matchingVisit.id, mergeVisits(matchingVisit, visit));
     } else {
       visitsById.set(visit.id, visit);
       idsByDateKey.set(dateKey, visit.id);

@@ -25,7 +25,7 @@ async function readStoredLocation() {
   return JSON.parse(await AsyncStorage.getItem('rotunda:lastLocation')).state.location;
 }
 
-function returnToApp(location) {
+function foregroundApp(location) {
   setFakeLocation(location);
   return setAppState('active');
 }
@@ -69,7 +69,7 @@ test('renews the widget on foreground even without a new fix', async () => {
   const { updateWidget } = await renderApp();
   await waitForContext(updateWidget);
 
-  await returnToApp({ state: 'timedOut' });
+  await foregroundApp({ state: 'timedOut' });
 
   expect((await waitForContext(updateWidget)).items).toHaveLength(1);
   expect(updateWidget).toHaveBeenCalledTimes(2);
@@ -87,7 +87,7 @@ test('erases the location when the permission is revoked', async () => {
   const { updateWidget } = await renderApp();
   expect(await readStoredLocation()).toEqual(CHICAGO);
 
-  await returnToApp({ state: 'denied' });
+  await foregroundApp({ state: 'denied' });
 
   expect(await waitForContext(updateWidget)).toBeNull();
   expect(await readStoredLocation()).toBeNull();
@@ -97,12 +97,12 @@ test('has no location after Delete all until a new fix arrives', async () => {
   const { updateWidget } = await renderApp({ route: ['Settings'] });
 
   await pressControl(/Delete all my data/);
-  await returnToApp({ state: 'timedOut' });
+  await foregroundApp({ state: 'timedOut' });
 
   expect(await waitForContext(updateWidget)).toBeNull();
   expect(await readStoredLocation()).toBeNull();
 
-  await returnToApp(moveNorth(CHICAGO, 8));
+  await foregroundApp(moveNorth(CHICAGO, 8));
 
   expect((await waitForContext(updateWidget)).items[0].distance).toBe('5.0 mi');
 });

@@ -3,7 +3,7 @@ import { selectLastLocation } from './lastLocation.js';
 
 const DENVER_PLACE = { label: 'Denver, CO', ...DENVER };
 
-function selectAfterChange(location, changes, previousOverrides) {
+function selectLocationAfterChange(location, changes, previousOverrides) {
   const previousState = {
     status: 'locating',
     position: null,
@@ -16,15 +16,19 @@ function selectAfterChange(location, changes, previousOverrides) {
 test('replaces a chosen place with the coordinates of a new fix', () => {
   const changes = { status: 'granted', position: { ...CHICAGO, accuracyM: 10 } };
 
-  expect(selectAfterChange(DENVER_PLACE, changes)).toEqual(CHICAGO);
+  expect(selectLocationAfterChange(DENVER_PLACE, changes)).toEqual(CHICAGO);
 });
 
 test("ignores the system's cached position", () => {
-  expect(selectAfterChange(null, { position: CHICAGO })).toBeNull();
+  expect(selectLocationAfterChange(null, { position: CHICAGO })).toBeNull();
 });
 
 test('uses a chosen place when the device has no position', () => {
-  const location = selectAfterChange(null, { chosenPlace: DENVER_PLACE }, { status: 'denied' });
+  const location = selectLocationAfterChange(
+    null,
+    { chosenPlace: DENVER_PLACE },
+    { status: 'denied' },
+  );
 
   expect(location).toEqual(DENVER_PLACE);
 });
@@ -32,19 +36,19 @@ test('uses a chosen place when the device has no position', () => {
 test('keeps the fix while the user browses another place', () => {
   const previousOverrides = { status: 'granted', position: CHICAGO };
 
-  expect(selectAfterChange(CHICAGO, { chosenPlace: DENVER_PLACE }, previousOverrides)).toBe(
+  expect(selectLocationAfterChange(CHICAGO, { chosenPlace: DENVER_PLACE }, previousOverrides)).toBe(
     CHICAGO,
   );
 });
 
 test.each(['denied', 'notAsked'])('clears the fix when the status becomes %s', (status) => {
-  expect(selectAfterChange(CHICAGO, { status })).toBeNull();
+  expect(selectLocationAfterChange(CHICAGO, { status })).toBeNull();
 });
 
 test.each(['timedOut', 'servicesOff'])('keeps the fix when the status becomes %s', (status) => {
-  expect(selectAfterChange(CHICAGO, { status })).toBe(CHICAGO);
+  expect(selectLocationAfterChange(CHICAGO, { status })).toBe(CHICAGO);
 });
 
 test('keeps a chosen place at a launch without permission', () => {
-  expect(selectAfterChange(DENVER_PLACE, { status: 'denied' })).toBe(DENVER_PLACE);
+  expect(selectLocationAfterChange(DENVER_PLACE, { status: 'denied' })).toBe(DENVER_PLACE);
 });

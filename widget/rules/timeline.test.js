@@ -107,9 +107,9 @@ test('agrees with the rules every 10 minutes across daylight saving changes and 
         date < timeline.at(-1).date;
         date = new Date(date.getTime() + stepMs)
       ) {
-        const [shownRow] = timeline.findLast((entry) => entry.date <= date).model.rows;
+        const [actualRow] = timeline.findLast((entry) => entry.date <= date).model.rows;
         const [expectedRow] = createWidgetModel(context, date).rows;
-        if (shownRow.accessibilityLabel !== expectedRow.accessibilityLabel)
+        if (actualRow.accessibilityLabel !== expectedRow.accessibilityLabel)
           mismatchedDates.push(date);
       }
       expect(mismatchedDates).toEqual([]);
