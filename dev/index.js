@@ -3,6 +3,7 @@ import { Suspense, use } from 'react';
 import { App } from '../App.js';
 import { FakeDialog } from './fakes/FakeDialog.js';
 import { openExternalLinksInNewTab } from './frame/externalLinks.js';
+import { preventHiddenOverflowScrolling } from './frame/hiddenOverflow.js';
 import { PreviewFrame } from './frame/PreviewFrame.js';
 import { installSimulatedLocation } from './frame/simulatedLocation.js';
 import { createPreviewServices } from './services.js';
@@ -18,6 +19,7 @@ const NO_SELECTION_CSS = 'body { user-select: none; }';
 
 installSimulatedLocation();
 openExternalLinksInNewTab();
+preventHiddenOverflowScrolling();
 const servicesPromise = createPreviewServices();
 
 function PreviewApp() {
