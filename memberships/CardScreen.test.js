@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createFakeFiles } from '../dev/fakes/fakeFiles.js';
+import { FAKE_PASS_BYTES, FAKE_PASS_RESPONSE } from '../test/support/fakePass.js';
 import {
   ASTC_EXCLUSION,
   CHICAGO,
@@ -15,11 +16,6 @@ import {
   setAppState,
 } from '../test/support/renderApp.js';
 
-const PASS_RESPONSE = [
-  200,
-  new Uint8Array([80, 75]).buffer,
-  { 'content-type': 'application/vnd.apple.pkpass' },
-];
 const GARDEN_MEMBERSHIP = createMembership({
   id: 'garden',
   programs: ['AHS'],
@@ -178,7 +174,7 @@ describe('Wallet pass', () => {
   });
 
   test('sends no museums without a location', async () => {
-    backend.onPost('/pass').reply(...PASS_RESPONSE);
+    backend.onPost('/pass').reply(...FAKE_PASS_RESPONSE);
     await openPassPreview({ location: { state: 'denied' } });
 
     await pressControl('Create pass');
@@ -203,7 +199,7 @@ describe('Wallet pass', () => {
   });
 
   test('offers a new pass once the added card is renewed', async () => {
-    backend.onPost('/pass').reply(...PASS_RESPONSE);
+    backend.onPost('/pass').reply(...FAKE_PASS_RESPONSE);
     await openPassPreview({ memberships: [createMembership({ expiry: '2027-01-20' })] });
     await pressControl('Create pass');
 
@@ -213,35 +209,27 @@ describe('Wallet pass', () => {
     expect(screen.getByRole('button', { name: 'Create pass' })).toBeEnabled();
   });
 
-  test('explains a 503 response', async () => {
-    backend.onPost('/pass').reply(503);
-    await openPassPreview();
-
-    await pressControl('Create pass');
-
-    expect(screen.getByText("Passes can't be made right now")).toBeOnTheScreen();
-  });
-
   test.each([
     ['a timeout', (handler) => handler.timeoutOnce()],
+    ['a 503 response', (handler) => handler.replyOnce(503)],
     ['an HTML response', (handler) => handler.replyOnce(200, '', { 'content-type': 'text/html' })],
   ])('offers a retry after %s', async (_description, mockFailure) => {
     mockFailure(backend.onPost('/pass'));
-    backend.onPost('/pass').reply(...PASS_RESPONSE);
+    backend.onPost('/pass').reply(...FAKE_PASS_RESPONSE);
     const { addPassToWallet } = await openPassPreview();
     await pressControl('Create pass');
 
     fireEvent.press(screen.getByText('Retry'));
     await advanceTime();
 
-    expect(addPassToWallet.mock.calls).toEqual([[new Uint8Array([80, 75])]]);
+    expect(addPassToWallet.mock.calls).toEqual([[FAKE_PASS_BYTES]]);
   });
 
   test('ignores a response that arrives after the preview closes', async () => {
     backend
       .onPost('/pass')
       .withDelayInMs(2000)
-      .reply(...PASS_RESPONSE);
+      .reply(...FAKE_PASS_RESPONSE);
     const { addPassToWallet } = await openPassPreview();
     await pressControl('Create pass');
 
@@ -252,7 +240,7 @@ describe('Wallet pass', () => {
   });
 
   test('keeps a shared pass file until the preview closes', async () => {
-    backend.onPost('/pass').reply(...PASS_RESPONSE);
+    backend.onPost('/pass').reply(...FAKE_PASS_RESPONSE);
     const { addPassToWallet, files } = await openPassPreview();
     addPassToWallet.mockImplementation(async () => {
       await files.writeBase64('wallet-passes/Rotunda.pkpass', 'UEs=');

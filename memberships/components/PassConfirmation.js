@@ -31,7 +31,6 @@ const RETRYABLE_BANNERS = {
     title: 'A card detail is too long for a pass',
     message: 'Shorten it in “Edit membership”, then try again.',
   },
-  unavailable: { ...FAILURE_BANNER, title: "Passes can't be made right now" },
   unsupported: { ...FAILURE_BANNER, title: "This device can't add passes" },
   rejected: { ...FAILURE_BANNER, title: "Your wallet couldn't open the pass" },
 };

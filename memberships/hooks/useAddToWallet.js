@@ -8,12 +8,10 @@ import { createPassRequest } from '../rules/passRequest.js';
 import { fetchPass } from '../services/walletPass.js';
 import { usePassFileCleanup } from './usePassFileCleanup.js';
 
-const SERVICE_UNAVAILABLE_STATUS = 503;
-
 /**
  * Requests a signed pass and hands it to the wallet. `outcome` is a result of the `addPassToWallet`
- * service, `invalid` if a stored field exceeds its limit in `cardSchema`, `unavailable` if the
- * backend cannot sign, or `rejected` if the wallet refuses the file.
+ * service, `invalid` if a stored field exceeds its limit in `cardSchema`, or `rejected` if the
+ * wallet refuses the file.
  */
 export function useAddToWallet(membership, passMuseums) {
   const { addPassToWallet } = useServices();
@@ -41,7 +39,6 @@ export function useAddToWallet(membership, passMuseums) {
     } catch (error) {
       if (signal.aborted) return;
       if (error instanceof z.ZodError) setOutcome('invalid');
-      else if (error.response?.status === SERVICE_UNAVAILABLE_STATUS) setOutcome('unavailable');
       else showRetryToast(describeRequestError(error, 'The pass service'), retryRequest);
     }
   });

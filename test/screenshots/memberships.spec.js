@@ -135,10 +135,7 @@ test('wallet pass', async ({ page }) => {
   await page.route('**/pass', (route) => route.abort(), { times: 1 });
   await clickButton(page, 'Create pass');
   await captureScreen(page, 'memberships-pass-failed');
-  await page.route('**/pass', (route) => route.fulfill({ status: 503 }), { times: 1 });
   await pressToast(page, 'Retry');
-  await captureScreen(page, 'memberships-pass-unavailable');
-  await clickButton(page, 'Create pass');
   await clickButton(page, 'Add pass');
   await captureScreen(page, 'memberships-pass-added');
 });
