@@ -15,7 +15,9 @@ export function selectLastLocation(location, state, previousState) {
   if (status === 'granted' && position !== previousState.position) {
     return { lat: position.lat, lon: position.lon };
   }
-  if (!position && chosenPlace && chosenPlace !== previousState.chosenPlace) {
+  const isNewPlace = chosenPlace && chosenPlace !== previousState.chosenPlace;
+  // A whole state or country has no point to measure distances from.
+  if (!position && isNewPlace && !chosenPlace.areaCode) {
     return { label: chosenPlace.label, lat: chosenPlace.lat, lon: chosenPlace.lon };
   }
   return dropRevokedLocation(location, status);

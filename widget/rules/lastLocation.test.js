@@ -33,6 +33,12 @@ test('uses a chosen place when the device has no position', () => {
   expect(location).toEqual(DENVER_PLACE);
 });
 
+test('does not measure from a whole state', () => {
+  const chosenPlace = { ...DENVER, label: 'Colorado', areaCode: 'US-CO' };
+
+  expect(selectLocationAfterChange(null, { chosenPlace }, { status: 'denied' })).toBeNull();
+});
+
 test('keeps the fix while the user browses another place', () => {
   const previousOverrides = { status: 'granted', position: CHICAGO };
 
