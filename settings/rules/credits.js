@@ -33,6 +33,7 @@ export const CREDIT_SECTIONS = [
       createRepositoryCredit('jasonherngwang/astc-passport-map', 'Addresses and locations.'),
       createRepositoryCredit('Drjudd1989/reciprocal-membership-map', 'Addresses and locations.'),
       createRepositoryCredit('artsmia/reciprocal-museums', 'Addresses and locations.'),
+      createRepositoryCredit('YSWen-sketch/philly-museums', 'Philadelphia museums.'),
     ],
     footnote:
       "Canadian programs come from NARM's and ASTC's listings. CAMM listings come from older public mentions and are marked as unconfirmed.",
