@@ -4,6 +4,7 @@ import {
   parseChoice,
   parseDegrees,
   parseId,
+  parseName,
   parseNames,
   parsePrograms,
   parseRadiusMi,
@@ -48,10 +49,10 @@ function parseRowClosures(text, values) {
 /** Each parser takes the non-blank cell text and the values of the columns listed before it. */
 export const COLUMN_PARSERS = {
   id: parseId,
-  name: String,
+  name: parseName,
   other_names: parseNames,
   address: String,
-  city: String,
+  city: parseName,
   country: parseCountry,
   region: (text, values) => parseRegion(text, values.country),
   lat: (text) => parseDegrees(text, 90),

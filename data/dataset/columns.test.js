@@ -58,6 +58,12 @@ for (const [column, invalidTexts] of Object.entries({
   }
 }
 
+for (const column of ['name', 'city']) {
+  test(`rejects a ${column} of 121 characters`, () => {
+    assert.throws(() => parseCell(column, 'a'.repeat(121)), CellError);
+  });
+}
+
 test('keeps any region outside the US and Canada', () => {
   assert.equal(parseCell('region', 'Jalisco', 'MX'), 'Jalisco');
 });

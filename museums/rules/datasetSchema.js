@@ -19,7 +19,7 @@ export const LOCATION_PRECISIONS = ['building', 'city'];
 // z.url() needs the URL class, which is a slow polyfill on Hermes and absent from JavaScriptCore.
 const HTTP_URL_PATTERN = /^https?:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i;
 // A longer name or city would be refused by the membership form and by `POST /pass`.
-const MAX_NAME_LENGTH = 120;
+export const MAX_NAME_LENGTH = 120;
 
 // Constructing a formatter is slow, and a dataset has only a few dozen distinct zones.
 const validTimeZones = new Set();

@@ -1,4 +1,5 @@
 import { PROGRAM_CODES } from '../../../common/rules/programs.js';
+import { MAX_NAME_LENGTH } from '../../../museums/rules/datasetSchema.js';
 import { CellError } from '../errors.js';
 
 const ID_PATTERN = /^[a-z0-9]+(?:-[a-z0-9]+)+$/;
@@ -10,6 +11,11 @@ const MAX_RADIUS_MI = 500;
 export function parseId(text) {
   if (ID_PATTERN.test(text)) return text;
   throw new CellError('Use lowercase words joined by hyphens, such as adler-planetarium-il.');
+}
+
+export function parseName(text) {
+  if (text.length <= MAX_NAME_LENGTH) return text;
+  throw new CellError(`Use ${MAX_NAME_LENGTH} characters or fewer.`);
 }
 
 export function parseNames(text) {
