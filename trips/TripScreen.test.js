@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTab } from '../common/services/navigation.js';
+import { setFakeLocation } from '../test/support/fakeLocation.js';
 import { CHICAGO, moveNorth } from '../test/support/fixtures.js';
 import { advanceTime, backend, pressControl, setIsOnline } from '../test/support/renderApp.js';
 import {
@@ -270,4 +271,15 @@ describe('a saved trip', () => {
 
     expect(screen.getByTestId('saved-trip')).toBeOnTheScreen();
   });
+});
+
+test('a trip starts from a new fix if the last position is outdated', async () => {
+  await renderTripTab();
+  setFakeLocation({ lat: 42.5, lon: -87.6233 });
+  jest.setSystemTime(new Date('2027-01-08T13:00-06:00'));
+
+  await act(async () => openTab('Trip', { destinationMuseumId: 'Pine Garden' }));
+  await advanceTime(10);
+
+  expect(JSON.parse(backend.history.post[0].data).start).toEqual({ lat: 42.5, lon: -87.6233 });
 });

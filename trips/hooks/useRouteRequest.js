@@ -1,7 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { hasCoordinates } from '../../common/rules/geometry.js';
 import { useConnectionStore } from '../../common/stores/connectionStore.js';
-import { refreshLocation, useLocationStore } from '../../map/stores/locationStore.js';
+import {
+  refreshLocation,
+  refreshOutdatedLocation,
+  useLocationStore,
+} from '../../map/stores/locationStore.js';
 import { useDatasetStore } from '../../museums/stores/datasetStore.js';
 import { createPositionEndpoint, isSamePlace } from '../rules/endpoints.js';
 import { RoutePreconditionError } from '../rules/routeFailures.js';
@@ -10,6 +14,7 @@ import { fetchRoute } from '../services/router.js';
 async function resolveEndpoint(endpoint) {
   if (hasCoordinates(endpoint)) return endpoint;
 
+  await refreshOutdatedLocation();
   const position =
     useLocationStore.getState().position ?? (await refreshLocation({ shouldAsk: true })).position;
   if (!position) throw new RoutePreconditionError('NO_POSITION');
