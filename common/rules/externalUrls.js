@@ -1,6 +1,7 @@
 import { hasCityPrecision } from './geometry.js';
 
-const WEB_URL_PATTERN = /^https?:\/\/\S+$/i;
+// z.url() needs the URL class, which is a slow polyfill on Hermes and absent from JavaScriptCore.
+export const HTTP_URL_PATTERN = /^https?:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i;
 const EXTENSION_PATTERN = /(?:extension|ext\.?|x|#)\s*(\d+)\s*$/i;
 
 /** Unlike `URLSearchParams`, encodes a space as `%20`: mail apps show a `+` literally. */
@@ -26,7 +27,7 @@ function createGeoUrl(point) {
 }
 
 export function isWebUrl(url) {
-  return WEB_URL_PATTERN.test(url);
+  return HTTP_URL_PATTERN.test(url);
 }
 
 /** Returns a `tel:` URL. An extension is dialed after a pause. */

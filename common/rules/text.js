@@ -13,3 +13,11 @@ export function normalizeText(text) {
 export function countCharacters(text) {
   return Array.from(text).length;
 }
+
+/** Returns `word` with each pair of adjacent letters swapped, which Levenshtein counts as 2 edits. */
+export function getTranspositions(word) {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
+  );
+}

@@ -1,4 +1,5 @@
 import Supercluster from 'supercluster';
+import { compareText } from '../../common/rules/sorting.js';
 import { getScreenOffset, TILE_SIZE_PT } from './projection.js';
 import { getRegionForPoints } from './region.js';
 import { filterPointsInFrame, getCameraForRegion, getRegionForCamera } from './viewport.js';
@@ -39,7 +40,7 @@ function groupMarkersByCell(markers, zoom) {
 }
 
 export function compareMarkerIds(first, second) {
-  return first.id < second.id ? -1 : 1;
+  return compareText(first.id, second.id);
 }
 
 // Supercluster seeds clusters in input order. In a spatial order, such as by distance, a cell that

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { useMemberships } from '../../memberships/hooks/useMemberships.js';
+import { useMembership } from '../../memberships/hooks/useMemberships.js';
 import { DEFAULT_FILTERS } from '../rules/museumItems.js';
 
 /**
@@ -10,7 +10,7 @@ import { DEFAULT_FILTERS } from '../rules/museumItems.js';
 export function useNearbyFilters() {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const membership = useMemberships().find(({ id }) => id === params?.membershipId);
+  const membership = useMembership(params?.membershipId);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
 
   function toggleFilter(filterName) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LEAP_YEAR } from '../../common/rules/calendar.js';
+import { HTTP_URL_PATTERN } from '../../common/rules/externalUrls.js';
 import { latitudeSchema, longitudeSchema } from '../../common/rules/pointSchema.js';
 import { PROGRAM_CODES } from '../../common/rules/programs.js';
 
@@ -16,8 +17,6 @@ export const MUSEUM_CATEGORIES = [
 ];
 export const LOCATION_PRECISIONS = ['building', 'city'];
 
-// z.url() needs the URL class, which is a slow polyfill on Hermes and absent from JavaScriptCore.
-const HTTP_URL_PATTERN = /^https?:\/\/[^\s/?#@\\]+(?:[/?#]\S*)?$/i;
 // A longer name or city would be refused by the membership form and by `POST /pass`.
 export const MAX_NAME_LENGTH = 120;
 

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 import { DAYS_PER_WEEK, getDeviceDate, getZonedDateTime } from '../../common/rules/calendar.js';
+import { compareText } from '../../common/rules/sorting.js';
 import { HOLIDAYS_BY_AREA, UNIVERSAL_HOLIDAYS } from '../../data/holidays.js';
 
 const STALE_HOURS_AGE_MONTHS = 18;
@@ -59,7 +60,7 @@ function isClosingLater(hoursWindow, otherWindow) {
 /** Sorts one day's `windows` and joins those that touch or overlap, such as an added evening. */
 function mergeWindows(windows) {
   const mergedWindows = [];
-  for (const hoursWindow of windows.sort((first, second) => (first.open < second.open ? -1 : 1))) {
+  for (const hoursWindow of windows.sort((first, second) => compareText(first.open, second.open))) {
     const lastWindow = mergedWindows.at(-1);
     if (!lastWindow || (lastWindow.close < hoursWindow.open && !isOvernight(lastWindow))) {
       mergedWindows.push({ ...hoursWindow });

@@ -1,6 +1,6 @@
 import { getDistanceKm } from '../../common/rules/geometry.js';
 import { memoizeByReference } from '../../common/rules/memoize.js';
-import { sortByNumber } from '../../common/rules/sorting.js';
+import { compareText, sortByNumber } from '../../common/rules/sorting.js';
 import { getCoverage, isCoveredStatus } from '../../memberships/rules/coverage.js';
 import { isWithinOpeningHours } from './hours.js';
 
@@ -31,7 +31,7 @@ export function createSortedMuseumItems(museums, origin, coverageContext) {
   const items = createMuseumItems(museums, origin, coverageContext);
   if (origin) return sortByNumber(items, ({ distanceKm }) => distanceKm);
   return items.sort((first, second) =>
-    first.museum.name.toLowerCase() < second.museum.name.toLowerCase() ? -1 : 1,
+    compareText(first.museum.name.toLowerCase(), second.museum.name.toLowerCase()),
   );
 }
 

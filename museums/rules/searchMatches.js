@@ -1,4 +1,5 @@
-import { getTranspositions, isOptionalTerm, MIN_ACRONYM_LENGTH } from './searchTerms.js';
+import { getTranspositions } from '../../common/rules/text.js';
+import { isOptionalTerm, MIN_ACRONYM_LENGTH } from './searchTerms.js';
 
 const MIN_ONE_EDIT_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 9;

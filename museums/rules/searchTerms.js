@@ -68,14 +68,6 @@ export function getContractions(words) {
   return hasParticle ? [...getAcronyms(words), firstWord + secondWord] : getAcronyms(words);
 }
 
-/** Returns `word` with each pair of adjacent letters swapped, which Levenshtein counts as 2 edits. */
-export function getTranspositions(word) {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, index) => word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2),
-  );
-}
-
 /** Returns the two keys of `vocabulary` that `text` joins without a space, or `[text]`. */
 function separateJoinedWords(text, vocabulary) {
   if (vocabulary.has(text)) return [text];

@@ -1,3 +1,4 @@
+import { getTranspositions } from '../../common/rules/text.js';
 import { MAJOR_TOWN_POPULATION } from './gazetteer.js';
 import { joinTokens } from '../../data/gazetteer/searchKey.js';
 
@@ -35,11 +36,7 @@ function getFuzzyValues(index, key, maxEditDistance) {
 // Levenshtein distance counts a transposition as two edits, so those keys are looked up directly.
 function getTypoValues(index, key) {
   if (key.length < MIN_TYPO_KEY_LENGTH) return [];
-  const transposedKeys = Array.from(
-    key.slice(1),
-    (character, offset) => key.slice(0, offset) + character + key[offset] + key.slice(offset + 2),
-  );
-  return [...getFuzzyValues(index, key, 1), ...getExactValues(index, transposedKeys)];
+  return [...getFuzzyValues(index, key, 1), ...getExactValues(index, getTranspositions(key))];
 }
 
 function parseExactQualifier(qualifierIndex, tokens) {
