@@ -11,9 +11,9 @@ export function convertKmToUnits(distanceKm, units) {
 /** Returns "0.4 mi" or "1,250 km"; with `isApproximate`, a whole number such as "about 3 mi". */
 export function formatDistance(distanceKm, units, { isApproximate = false } = {}) {
   const distance = convertKmToUnits(distanceKm, units);
+  if (!isApproximate && distance < 9.95) return `${distance.toFixed(1)} ${units}`;
   const wholeDistance = numberFormat.format(Math.max(1, Math.round(distance)));
-  if (isApproximate) return `about ${wholeDistance} ${units}`;
-  return `${distance < 9.95 ? distance.toFixed(1) : wholeDistance} ${units}`;
+  return `${isApproximate ? 'about ' : ''}${wholeDistance} ${units}`;
 }
 
 /** Converts a 24-hour `HH:MM` time to "5 PM" or "9:30 AM". */
