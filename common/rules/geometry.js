@@ -22,7 +22,7 @@ export function hasCoordinates(point) {
   return Number.isFinite(point?.lat) && Number.isFinite(point?.lon);
 }
 
-/** True for a museum whose coordinates are its town's rather than its building's. */
+/** True for a museum whose coordinates are approximate, such as its town's center. */
 export function hasCityPrecision({ locationPrecision }) {
   return locationPrecision === 'city';
 }
